@@ -1,0 +1,21 @@
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const RETENTION_CHOICES = [7, 14, 30, 'off'] as const;
+
+export const MIN_THRESHOLD_MB = 10;
+export const MAX_THRESHOLD_MB = 1000;
+
+export type Retention = (typeof RETENTION_CHOICES)[number];
+
+export interface Preferences {
+  theme: (typeof THEME_CHOICES)[number];
+  retentionDays: Retention;
+  largeThresholdMB: number;
+  onboarded: boolean;
+}
+
+export const DEFAULT_PREFERENCES: Preferences = {
+  theme: 'system',
+  retentionDays: 30,
+  largeThresholdMB: 50,
+  onboarded: false,
+};
