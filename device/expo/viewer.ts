@@ -1,0 +1,46 @@
+import { getApplicationIconAsync } from 'expo-intent-launcher';
+import { Problem } from '../../domain/problem';
+import type { Viewer } from '../device';
+import { mediaDetails } from './mediaDetails';
+import { native } from './nativeModule';
+import { visit, visitSettingsOf } from './visit';
+
+const GRANT_READ_URI_PERMISSION = 1;
+const INSTALLER = 'application/vnd.android.package-archive';
+
+/** The ASCII that an address cannot hold as it is. Other letters can, and a broken one cannot be encoded. */
+const NEEDS_ESCAPE = /[^\w/.\u0080-\uffff-]/g;
+
+export const viewer: Viewer = {
+  previewUri: (path) => `file://${path.replace(NEEDS_ESCAPE, encodeURIComponent)}`,
+
+  mediaDetails,
+
+  async openFile(path, mimeType) {
+    // Android's installer ignores, without a word, an app that lacks the permission to install.
+    if (mimeType === INSTALLER) {
+      throw new Problem(
+        'Unstow has no permission to install apps. Open this installer from your Files app.',
+      );
+    }
+    const data = await native.shareableUri(path);
+    try {
+      await visit('android.intent.action.VIEW', {
+        data,
+        type: mimeType,
+        flags: GRANT_READ_URI_PERMISSION,
+      });
+    } catch (cause) {
+      throw new Problem('No app on this phone can open this file.', { cause });
+    }
+  },
+
+  appIconUri: (packageId) =>
+    getApplicationIconAsync(packageId).then(
+      (uri) => uri || null,
+      // The app has been removed since it was listed.
+      () => null,
+    ),
+
+  openAppInfo: (packageId) => visitSettingsOf(packageId),
+};
