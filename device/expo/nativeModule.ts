@@ -44,11 +44,18 @@ export interface AskingState {
   canAskAgain: boolean;
 }
 
-type PictureMeasures = Record<'width' | 'height' | 'exifOrientation', number>;
-type RecordingMeasures = Record<
-  'width' | 'height' | 'rotationDegrees' | 'durationMs',
-  number | null
->;
+interface PictureMeasures {
+  width: number;
+  height: number;
+  exifOrientation: number;
+}
+
+interface RecordingMeasures {
+  width: number | null;
+  height: number | null;
+  rotationDegrees: number | null;
+  durationMs: number | null;
+}
 
 /** The functions of DeviceStorageModule.kt. */
 export interface DeviceStorageModule {
