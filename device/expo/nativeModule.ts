@@ -40,7 +40,6 @@ export interface NativeMediaItem {
 }
 
 export interface AskingState {
-  granted: boolean;
   canAskAgain: boolean;
 }
 
