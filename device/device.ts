@@ -98,7 +98,8 @@ export interface Device {
   permissions: Permissions;
   viewer: Viewer;
   clock: Clock;
-  openDatabase(): Promise<SqlConnection>;
+  /** `memory` is for a disk too full to write to. */
+  openDatabase(where: 'disk' | 'memory'): Promise<SqlConnection>;
   preferenceStore: KeyValueStore;
   secureStore: KeyValueStore;
   hashing: Hashing;

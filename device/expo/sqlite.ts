@@ -1,8 +1,11 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection, SqlValue } from '../device';
 
-export async function openExpoSqlite(name: string): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(name);
+export async function openExpoSqlite(
+  where: 'disk' | 'memory',
+  name = 'unstow.db',
+): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(where === 'disk' ? name : ':memory:');
   return {
     async query(sql, params) {
       const statement = await database.prepareAsync(sql);
