@@ -57,3 +57,6 @@ export function tallyOf(files: Iterable<{ sizeBytes: number }>): Tally {
   }
   return tally;
 }
+
+export const isUnchanged = (stamp: FileStamp, found: FileStamp | null | undefined) =>
+  found?.sizeBytes === stamp.sizeBytes && found.modifiedAt === stamp.modifiedAt;
