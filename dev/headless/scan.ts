@@ -1,0 +1,34 @@
+import { mapValues, pick } from 'es-toolkit';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Device } from '../../device/device';
+import type { Services } from '../../services';
+import { launchForScanOnly } from '../host/desktopDevice';
+import { largeFilter, timedScan } from './timedScan';
+
+const WARM_UP_SCANS = 3;
+
+export async function scanReport(services: Services) {
+  const { files, scan } = services;
+  const { largeFiles, saved } = await timedScan(services);
+  const last = await scan.last();
+  const large = await files.page(largeFilter(services), 'largest', 0, Number.MAX_SAFE_INTEGER);
+  return {
+    fileCount: last?.fileCount,
+    skipped: last?.skipped,
+    categories: await files.categories({}),
+    large: large.map((file) => pick(file, ['path', 'sizeBytes', 'category'])),
+    ms: mapValues({ largeFiles, saved }, (ms) => Math.round(ms)),
+  };
+}
+
+export async function warmUp(deviceWith: (stateFolder: string) => Device) {
+  for (let round = 0; round < WARM_UP_SCANS; round++) {
+    const stateFolder = mkdtempSync(join(tmpdir(), 'unstow-warm-'));
+    const services = await launchForScanOnly(deviceWith(stateFolder));
+    await scanReport(services);
+    await services.close();
+    rmSync(stateFolder, { recursive: true });
+  }
+}
