@@ -7,6 +7,11 @@ const FREE_OF_REACT = ['services', 'database', 'domain'];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'sendBeacon'];
 const OFFLINE = 'Unstow makes no network calls.';
 
+const NOT_ON_HERMES = [
+  ...['toSorted', 'throwIfAborted', 'fromAsync'].map((property) => ({ property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+].map((rule) => ({ ...rule, message: 'Chromium has this, but the phone does not.' }));
+
 const filesOf = (folders) => folders.map((folder) => `${folder}/**/*.{ts,tsx}`);
 
 module.exports = defineConfig([
@@ -26,6 +31,7 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...NETWORK.map((property) => ({ property, message: OFFLINE })),
+        ...NOT_ON_HERMES,
       ],
       'import/no-restricted-paths': [
         'error',

@@ -18,6 +18,18 @@ export const FILE_KINDS = [
 /** What a file is by its name alone, wherever it lies. */
 export type FileKind = (typeof FILE_KINDS)[number];
 
+export const KIND_LABELS: Record<FileKind, string> = {
+  photo: 'Photo',
+  video: 'Video',
+  audio: 'Audio',
+  document: 'Document',
+  database: 'Database or backup',
+  installer: 'App installer',
+  unfinished: 'Unfinished download',
+  archive: 'Archive',
+  other: 'File',
+};
+
 /** Endings that the MIME table lacks, or that mean something else on a phone. */
 const BY_EXTENSION: [FileKind, RegExp][] = [
   ['installer', /^(apk|apks|apkm|xapk)$/],

@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { isWithin, relativeTo } from './paths';
+import { placeOf, sourceLabel } from './place';
 
 export interface Volume {
   root: string;
@@ -24,4 +25,13 @@ export const volumeOf = (path: string, volumes: readonly Volume[]): Volume | und
 export function readablePath(path: string, volumes: readonly Volume[]): string {
   const volume = volumeOf(path, volumes);
   return volume ? [volume.label, relativeTo(path, volume.root)].filter(Boolean).join('/') : path;
+}
+
+/** As short as a row needs: "DCIM/Camera", "SD card/Movies", or "WhatsApp" for any of its long folders. */
+export function shortPlace(folder: string, volumes: readonly Volume[]): string {
+  const volume = volumeOf(folder, volumes);
+  if (!volume || volume.removable || folder === volume.root) return readablePath(folder, volumes);
+  const relative = relativeTo(folder, volume.root);
+  const { messenger } = placeOf(relative);
+  return messenger ? sourceLabel(messenger) : relative;
 }

@@ -51,13 +51,16 @@ export const orderedBy = (sort: FileSort) => [
   asc(files.name),
 ];
 
-export async function tallyFiles(orm: Orm, where?: SQL): Promise<Tally> {
+export async function tallyFiles(orm: Orm, where?: SQL) {
   const [tally] = await orm
-    .select(tallyColumns(files.sizeBytes))
+    .select({
+      ...tallyColumns(files.sizeBytes),
+      largestBytes: sql<number>`coalesce(max(${files.sizeBytes}), 0)`,
+    })
     .from(files)
     .innerJoin(folders, inItsFolder)
     .where(where);
-  return tally ?? { count: 0, bytes: 0 };
+  return tally ?? { count: 0, bytes: 0, largestBytes: 0 };
 }
 
 export async function tallyCategories(orm: Orm, where?: SQL): Promise<Record<Category, Tally>> {

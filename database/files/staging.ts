@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, max, ne, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, gte, max, ne, sql, type SQL } from 'drizzle-orm';
 import type { Orm } from '../database';
 import { editsDuringScan, fileRows, runs, scans, type Scan } from '../schema/files';
 import { isOneOf } from '../sql';

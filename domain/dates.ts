@@ -1,0 +1,30 @@
+import dayjs, { extend } from 'dayjs';
+import durationPlugin from 'dayjs/plugin/duration';
+import relativeTime from 'dayjs/plugin/relativeTime';
+import { ageInDays } from './age';
+import { HOUR_MS, MINUTE_MS } from './units';
+
+extend(relativeTime, { rounding: Math.floor });
+extend(durationPlugin);
+
+/** "8 Aug 2026". */
+export const dateText = (date: number) => dayjs(date).format('D MMM YYYY');
+
+/** "8 Aug 2026, 21:14". */
+export const dateTimeText = (date: number) => dayjs(date).format('D MMM YYYY, HH:mm');
+
+/** "2 years ago". */
+export function agoText(date: number, now: number): string {
+  if (Math.abs(now - date) < MINUTE_MS) return 'just now';
+  return ageInDays(date, now) === null ? 'age unknown' : dayjs(date).from(now);
+}
+
+/** "Today", "Yesterday", "10 December". */
+export function dayText(date: number, now: number): string {
+  const daysAgo = dayjs(now).startOf('day').diff(dayjs(date).startOf('day'), 'day');
+  return ['Today', 'Yesterday'][daysAgo] ?? dayjs(date).format('D MMMM');
+}
+
+/** "6:31", "1:02:10". */
+export const durationText = (ms: number) =>
+  dayjs.duration(ms).format(ms >= HOUR_MS ? 'H:mm:ss' : 'm:ss');
