@@ -1,0 +1,32 @@
+import { AccessibilityInfo } from 'react-native';
+import { explain } from '../../domain/problem';
+import { useAppDispatch } from '../../store';
+import { activityChanged, type Message } from '../../store/activity';
+
+const MESSAGE_MS = 5000;
+
+export function useMessages() {
+  const dispatch = useAppDispatch();
+  return {
+    /** A brief snackbar, which is also spoken. */
+    say(message: Message) {
+      AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.detail ?? ''}`);
+      dispatch((_, getState) => {
+        dispatch(activityChanged({ message }));
+        setTimeout(
+          () =>
+            getState().activity.message === message && dispatch(activityChanged({ message: null })),
+          MESSAGE_MS,
+        );
+      });
+    },
+    /** Runs what a tap started. If it fails, the owner reads why and the result is undefined. */
+    attempt: <Result>(act: () => Promise<Result>) =>
+      act().catch((error: unknown) => {
+        const problem = explain(error);
+        AccessibilityInfo.announceForAccessibility(problem);
+        dispatch(activityChanged({ problem }));
+        return undefined;
+      }),
+  };
+}

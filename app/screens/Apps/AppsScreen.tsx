@@ -1,0 +1,7 @@
+import { Screen } from '../../shell/Screen';
+
+export const AppsScreen = () => (
+  <Screen tab title="Apps">
+    {null}
+  </Screen>
+);

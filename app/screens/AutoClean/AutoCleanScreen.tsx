@@ -1,0 +1,3 @@
+import { Screen } from '../../shell/Screen';
+
+export const AutoCleanScreen = () => <Screen title="Auto-clean">{null}</Screen>;

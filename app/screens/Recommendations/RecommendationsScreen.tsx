@@ -1,0 +1,7 @@
+import { Screen } from '../../shell/Screen';
+
+export const RecommendationsScreen = () => (
+  <Screen tab title="Recommendations">
+    {null}
+  </Screen>
+);

@@ -1,0 +1,3 @@
+import { Screen } from '../../shell/Screen';
+
+export const TreemapScreen = () => <Screen title="Treemap">{null}</Screen>;

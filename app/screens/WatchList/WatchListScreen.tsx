@@ -1,0 +1,3 @@
+import { Screen } from '../../shell/Screen';
+
+export const WatchListScreen = () => <Screen title="Watch list">{null}</Screen>;
