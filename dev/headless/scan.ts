@@ -5,13 +5,15 @@ import { join } from 'node:path';
 import type { Device } from '../../device/device';
 import type { Services } from '../../services';
 import { launchForScanOnly } from '../host/desktopDevice';
+import { analysisReport, timedAnalysis } from './analysis';
 import { largeFilter, timedScan } from './timedScan';
 
 const WARM_UP_SCANS = 3;
 
 export async function scanReport(services: Services) {
   const { files, scan } = services;
-  const { largeFiles, saved } = await timedScan(services);
+  const { largeFiles, saved, elapsed } = await timedScan(services);
+  const analysed = await timedAnalysis(services, elapsed);
   const last = await scan.last();
   const large = await files.page(largeFilter(services), 'largest', 0, Number.MAX_SAFE_INTEGER);
   return {
@@ -19,7 +21,8 @@ export async function scanReport(services: Services) {
     skipped: last?.skipped,
     categories: await files.categories({}),
     large: large.map((file) => pick(file, ['path', 'sizeBytes', 'category'])),
-    ms: mapValues({ largeFiles, saved }, (ms) => Math.round(ms)),
+    ...(await analysisReport(services)),
+    ms: mapValues({ largeFiles, saved, ...analysed }, (ms) => Math.round(ms)),
   };
 }
 

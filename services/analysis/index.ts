@@ -1,23 +1,25 @@
-import type { DeleteRequest } from '../../domain/bin/items';
-import type { FileEntry } from '../../domain/file';
-import type { Rating } from '../../domain/rating';
 import type { CoreServices } from '../core';
+import { createDuplicatesService } from './duplicates';
+import { createGroups } from './groups';
+import { createPhotosService } from './photos';
+import { createRecommendationsService } from './recommendations';
+import { createRunner } from './runner';
 
-export function createAnalysisServices(_core: CoreServices) {
+export function createAnalysisServices(core: CoreServices) {
+  const { events } = core;
+  const groups = createGroups(core);
+  const { run, cancel, catchUp } = createRunner(core, groups);
+
+  let isRestoring = false;
+  events.on('binProgress', (progress) => {
+    if (isRestoring && progress === null) void catchUp();
+    isRestoring = progress?.action === 'restore';
+  });
+
   return {
-    analysis: {
-      run: async (_options?: { photos?: boolean; signal?: AbortSignal }) => {},
-      cancel: async () => {},
-    },
-    duplicates: {
-      copiesOf: async (_file: FileEntry): Promise<FileEntry[] | null> => null,
-      reclaimableBytes: async (): Promise<number | null> => null,
-    },
-    photos: { reclaimableBytes: async (): Promise<number | null> => null },
-    recommendations: {
-      ratingOf: async (_file: FileEntry): Promise<Rating | null> => null,
-      safeBytes: async (_volume: string): Promise<number | null> => null,
-      safeRequests: async (): Promise<DeleteRequest[]> => [],
-    },
+    analysis: { run, cancel, status: groups.status },
+    duplicates: createDuplicatesService(core, groups),
+    photos: createPhotosService(groups),
+    recommendations: createRecommendationsService(core, groups),
   };
 }

@@ -1,0 +1,40 @@
+import type { DeleteRequest } from './bin/items';
+import type { FileEntry, Tally } from './file';
+
+/** The most bits in which the difference hashes of similar photos differ. */
+export const MAX_SIMILAR_DISTANCE = 6;
+
+/** A photo whose Laplacian variance is below this is blurry. */
+export const MIN_SHARPNESS = 60;
+
+/** The limit is above the 200 megapixels of the largest phone cameras. */
+export const PHOTO_SCALE = { longEdge: 256, maxPixels: 250_000_000 };
+
+/** Pictures with no shape, only texture or one gradient, hash like this whatever they show. */
+export const SHAPELESS_HASHES = ['0000000000000000', 'ffffffffffffffff'];
+
+/** In a file's or a folder's name. Screenshots of one layout all hash alike, so they are left out. */
+export const SCREENSHOT_PHRASES = [
+  'screen shot',
+  'screencap',
+  'screen capture',
+  'captura pantalla',
+  'capture écran',
+  'bildschirmfoto',
+  'скриншот',
+  'снимок экрана',
+  'スクリーンショット',
+  '스크린샷',
+  '截屏',
+  '截图',
+];
+
+export type PhotoGroupKind = 'similar' | 'blurry';
+
+/** A photo in a cluster of similar ones, or in the Blurry group. */
+export interface GroupedPhoto extends FileEntry, DeleteRequest {
+  /** Its group's photos, and the bytes of all but the keeper. */
+  group: Tally & { id: number };
+  /** Why it is never suggested for deletion, or null. */
+  spared: 'sharpest' | 'original' | 'kept' | null;
+}

@@ -1,0 +1,36 @@
+import {
+  chooseToStay,
+  groupAt,
+  pageOfDuplicates,
+  tallyDuplicates,
+} from '../../database/analysis/duplicates';
+import type { Orm } from '../../database/database';
+import type { Duplicate } from '../../domain/duplicates';
+import type { FileEntry } from '../../domain/file';
+import type { ServiceContext } from '../context';
+import { allPages } from './allPages';
+import type { Groups } from './groups';
+
+export function createDuplicatesService({ database, events }: ServiceContext, groups: Groups) {
+  const whenKnown = <Result>(query: (tx: Orm) => Promise<Result>) =>
+    groups.ifFinished('duplicates', () => groups.read('duplicates', query));
+  const tally = () => whenKnown(tallyDuplicates);
+  const page = (offset: number, limit: number) =>
+    groups.read('duplicates', (orm) => pageOfDuplicates(orm, offset, limit));
+
+  return {
+    tally,
+    /** Group after group, each led by the file that stays. */
+    page,
+    /** Every file that may go. Each names the one that stays as its survivor. */
+    copies: async () => (await allPages(page)).filter(({ role }) => role === 'copy'),
+    reclaimableBytes: async () => (await tally())?.bytes ?? null,
+    copiesOf: ({ path }: FileEntry): Promise<FileEntry[] | null> =>
+      whenKnown(async (orm) => (await groupAt(orm, path)).filter((other) => other.path !== path)),
+    /** From now on this copy is the one that stays, on every screen and for auto-clean. */
+    async keepInstead(copy: Duplicate) {
+      await database.write((tx) => chooseToStay(tx, copy));
+      events.emit('changed', 'analysis');
+    },
+  };
+}
