@@ -12,13 +12,14 @@ export interface FolderNode extends Tally {
 }
 
 export interface FolderTree {
-  /** The only volume, or a folder that stands for all of them. */
-  top: FolderNode;
-  byPath: ReadonlyMap<string, FolderNode>;
+  has(path: string): boolean;
+  /** The folder, or what is left above it once its files have gone. */
+  nearest(path: string): FolderNode;
 }
 
 export type FolderRow = [path: string, volume: string, count: number, bytes: number];
 
+/** The path of the top: a folder that stands for all volumes, or else the only one. */
 export const ALL_STORAGE = '';
 
 /** Rows are the folders that hold files. Those on a volume that is not mounted are left out. */
@@ -46,12 +47,9 @@ export function folderTreeOf(rows: FolderRow[], volumes: Volume[]): FolderTree {
       node.bytes += bytes;
     }
   }
-  return { top: (all ?? firstVolume) as FolderNode, byPath };
-}
-
-/** The folder, or what is left above it once its files have gone. Null asks for the top. */
-export function nearestFolder(tree: FolderTree, path: string | null): FolderNode {
-  return path ? (tree.byPath.get(path) ?? nearestFolder(tree, folderOf(path))) : tree.top;
+  const nearest = (path: string): FolderNode =>
+    byPath.get(path) ?? (path ? nearest(folderOf(path)) : (firstVolume as FolderNode));
+  return { nearest, has: (path) => byPath.has(path) };
 }
 
 /** From the top down to the folder itself. */

@@ -19,7 +19,7 @@ export function createFoldersService({ database, device: { storage }, events }: 
       const { rows, volumes, tree } = await scanned();
       const unlisted = volumes.flatMap(({ root }) =>
         ANDROID_FOLDERS.map((name) => `${root}/${name}`)
-          .filter((path) => !tree.byPath.has(path))
+          .filter((path) => !tree.has(path))
           .map(async (path): Promise<FolderRow[]> => {
             const bytes = await storage.measureFolder(path);
             return bytes === null ? [] : [[path, root, 0, bytes]];
