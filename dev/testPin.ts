@@ -1,0 +1,2 @@
+/** The PIN that the tests set. The app itself knows none. */
+export const TEST_PIN = '2580';
