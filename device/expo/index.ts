@@ -17,7 +17,7 @@ export const createPhoneDevice = (): Device => ({
   permissions,
   viewer,
   clock,
-  openDatabase: () => openExpoSqlite('unstow.db'),
+  openDatabase: openExpoSqlite,
   preferenceStore: AsyncStorage,
   secureStore,
   hashing,

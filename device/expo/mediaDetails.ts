@@ -1,8 +1,12 @@
+import { Semaphore } from 'async-mutex';
 import type { MediaDetails } from '../device';
 import { native } from './nativeModule';
 
 const UNKNOWN: MediaDetails = { width: null, height: null, durationMs: null };
 const FIRST_SIDEWAYS_EXIF_ORIENTATION = 5;
+
+/** A fast scroll asks about every video that it passes, and each takes a thread and a media extractor. */
+const readers = new Semaphore(3);
 
 const known = (value: number | null) => (value !== null && value > 0 ? value : null);
 
@@ -12,16 +16,16 @@ const asShown = (width: number | null, height: number | null, sideways: boolean)
   height: known(sideways ? width : height),
 });
 
-async function measure(path: string, mimeType: string): Promise<MediaDetails> {
+async function measure(uri: string, mimeType: string): Promise<MediaDetails> {
   if (mimeType.startsWith('image/')) {
-    const { width, height, exifOrientation } = await native.measurePicture(path);
+    const { width, height, exifOrientation } = await native.measurePicture(uri);
     return {
       ...asShown(width, height, exifOrientation >= FIRST_SIDEWAYS_EXIF_ORIENTATION),
       durationMs: null,
     };
   }
   if (/^(video|audio)\//.test(mimeType)) {
-    const { width, height, rotationDegrees, durationMs } = await native.measureRecording(path);
+    const { width, height, rotationDegrees, durationMs } = await native.measureRecording(uri);
     return {
       ...asShown(width, height, (rotationDegrees ?? 0) % 180 !== 0),
       durationMs: known(durationMs),
@@ -31,5 +35,5 @@ async function measure(path: string, mimeType: string): Promise<MediaDetails> {
 }
 
 /** A damaged file has no measures, but the rest of its details can still be shown. */
-export const mediaDetails = (path: string, mimeType: string) =>
-  measure(path, mimeType).catch(() => UNKNOWN);
+export const mediaDetails = (uri: string, mimeType: string) =>
+  readers.runExclusive(() => measure(uri, mimeType)).catch(() => UNKNOWN);

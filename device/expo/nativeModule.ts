@@ -70,8 +70,8 @@ export interface DeviceStorageModule {
   queryMedia(selection: string, values: string[]): Promise<NativeMediaItem[]>;
   askToTrash(uris: string[], trashed: boolean): Promise<boolean>;
   askToDelete(uris: string[]): Promise<boolean>;
-  measurePicture(path: string): Promise<PictureMeasures>;
-  measureRecording(path: string): Promise<RecordingMeasures>;
+  measurePicture(uri: string): Promise<PictureMeasures>;
+  measureRecording(uri: string): Promise<RecordingMeasures>;
   shareableUri(path: string): Promise<string>;
   setConcealed(concealed: boolean): Promise<void>;
   uptimeMs(): number;

@@ -11,19 +11,25 @@ const INSTALLER = 'application/vnd.android.package-archive';
 /** The ASCII that an address cannot hold as it is. Other letters can, and a broken one cannot be encoded. */
 const NEEDS_ESCAPE = /[^\w/.\u0080-\uffff-]/g;
 
+/** An item that Android holds is known by its MediaStore address instead. */
+const isPath = (location: string) => location.startsWith('/');
+
+const uriOf = (location: string) =>
+  isPath(location) ? `file://${location.replace(NEEDS_ESCAPE, encodeURIComponent)}` : location;
+
 export const viewer: Viewer = {
-  previewUri: (path) => `file://${path.replace(NEEDS_ESCAPE, encodeURIComponent)}`,
+  previewUri: uriOf,
 
-  mediaDetails,
+  mediaDetails: (location, mimeType) => mediaDetails(uriOf(location), mimeType),
 
-  async openFile(path, mimeType) {
+  async openFile(location, mimeType) {
     // Android's installer ignores, without a word, an app that lacks the permission to install.
     if (mimeType === INSTALLER) {
       throw new Problem(
         'Unstow has no permission to install apps. Open this installer from your Files app.',
       );
     }
-    const data = await native.shareableUri(path);
+    const data = isPath(location) ? await native.shareableUri(location) : location;
     try {
       await visit('android.intent.action.VIEW', {
         data,

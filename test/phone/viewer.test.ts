@@ -15,6 +15,15 @@ test('a preview address leads back to the file, whatever its name', () => {
   );
 });
 
+test('an item that Android holds keeps its MediaStore address', async () => {
+  const uri = 'content://media/external_primary/video/media/7';
+  await viewer.mediaDetails(uri, 'video/mp4');
+  await viewer.openFile(uri, 'video/mp4');
+  expect(viewer.previewUri(uri)).toBe(uri);
+  expect(android.measureRecording).toHaveBeenLastCalledWith(uri);
+  expect(launcher.startActivity.mock.lastCall[1].data).toBe(uri);
+});
+
 test('sideways pictures and videos are measured as they are shown', async () => {
   android.measurePicture.mockResolvedValue({ width: 4000, height: 3000, exifOrientation: 6 });
   android.measureRecording.mockResolvedValue({
