@@ -1,10 +1,9 @@
 import dayjs, { extend } from 'dayjs';
 import durationPlugin from 'dayjs/plugin/duration';
-import relativeTime from 'dayjs/plugin/relativeTime';
 import { ageInDays } from './age';
 import { HOUR_MS, MINUTE_MS } from './units';
+import { countText } from './wording';
 
-extend(relativeTime, { rounding: Math.floor });
 extend(durationPlugin);
 
 /** "8 Aug 2026". */
@@ -13,10 +12,14 @@ export const dateText = (date: number) => dayjs(date).format('D MMM YYYY');
 /** "8 Aug 2026, 21:14". */
 export const dateTimeText = (date: number) => dayjs(date).format('D MMM YYYY, HH:mm');
 
-/** "2 years ago". */
+const AGE_UNITS = ['year', 'month', 'day', 'hour'] as const;
+
+/** "2 years ago". Rounds down, so that it agrees with the "Older than" filter. */
 export function agoText(date: number, now: number): string {
   if (Math.abs(now - date) < MINUTE_MS) return 'just now';
-  return ageInDays(date, now) === null ? 'age unknown' : dayjs(date).from(now);
+  if (ageInDays(date, now) === null) return 'age unknown';
+  const unit = AGE_UNITS.find((each) => dayjs(now).diff(date, each) > 0) ?? 'minute';
+  return `${countText(dayjs(now).diff(date, unit), unit)} ago`;
 }
 
 /** "Today", "Yesterday", "10 December". */

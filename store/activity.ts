@@ -15,6 +15,8 @@ interface Activity {
   message: Message | null;
   /** Shown until it is dismissed. */
   problem: string | null;
+  /** For the screen reader. It is an object so that the same words can be said twice. */
+  announcement: { text: string } | null;
 }
 
 const initialState: Activity = {
@@ -24,6 +26,7 @@ const initialState: Activity = {
   undoOffers: [],
   message: null,
   problem: null,
+  announcement: null,
 };
 
 /** What the services are doing now. None of it is saved. */

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import type { DeleteRequest, HeldFile } from '../../domain/bin/items';
 import { FAULT_TEXT } from '../../domain/fault';
 import { tallyOf, type FileEntry } from '../../domain/file';
@@ -18,7 +17,7 @@ export function useBinActions() {
   const { bin, device } = useServices();
   const ask = useAsk();
   const volumes = useVolumes();
-  const { say, attempt } = useMessages();
+  const { say, announce, attempt } = useMessages();
 
   const named = (files: FileEntry[]) =>
     files.map(({ name, path, sizeBytes }) => ({
@@ -84,7 +83,7 @@ export function useBinActions() {
         const { done, erased } = outcome;
         if (done.length > 0) device.screen.vibrate('deleted');
         if (done.length > erased.length) {
-          AccessibilityInfo.announceForAccessibility(
+          announce(
             `${countText(done.length - erased.length, 'item')} deleted. Undo is available for 8 seconds.`,
           );
         }

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import { explain } from '../../domain/problem';
 import { useAppDispatch } from '../../store';
 import { activityChanged, type Message } from '../../store/activity';
@@ -7,10 +6,12 @@ const MESSAGE_MS = 5000;
 
 export function useMessages() {
   const dispatch = useAppDispatch();
+  const announce = (text: string) => dispatch(activityChanged({ announcement: { text } }));
   return {
+    announce,
     /** A brief snackbar, which is also spoken. */
     say(message: Message) {
-      AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.detail ?? ''}`);
+      announce(`${message.title}. ${message.detail ?? ''}`);
       dispatch((_, getState) => {
         dispatch(activityChanged({ message }));
         setTimeout(
@@ -24,7 +25,7 @@ export function useMessages() {
     attempt: <Result>(act: () => Promise<Result>) =>
       act().catch((error: unknown) => {
         const problem = explain(error);
-        AccessibilityInfo.announceForAccessibility(problem);
+        announce(problem);
         dispatch(activityChanged({ problem }));
         return undefined;
       }),

@@ -1,12 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AppSort } from '../../domain/apps';
 import type { Category } from '../../domain/category';
 import type { FileFilter } from '../../domain/fileFilter';
 
 export type TabRoutes = {
   Dashboard: undefined;
   Recommendations: undefined;
-  Apps: undefined;
+  Apps: { sort?: AppSort } | undefined;
   Settings: undefined;
 };
 

@@ -6,6 +6,7 @@ import { VolumesContext } from '../hooks/useVolumes';
 import { Navigator } from '../navigation/Navigator';
 import { LockGate } from '../screens/Lock/LockGate';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { Announcer } from './Announcer';
 import { Questions } from './Questions';
 import { Themed } from './Themed';
 
@@ -24,6 +25,7 @@ export function Shell() {
       <VolumesContext value={volumes.data ?? []}>
         <LockGate>
           <Questions>{onboarded ? <Navigator /> : <OnboardingScreen />}</Questions>
+          <Announcer />
         </LockGate>
       </VolumesContext>
     </Themed>
