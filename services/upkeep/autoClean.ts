@@ -22,7 +22,7 @@ interface Cleaning {
 }
 
 const NO_ACCESS = 'Nothing was cleaned, because Unstow did not have all-files access.';
-const SCAN_STOPPED = 'Nothing was cleaned, because the scan was stopped before its end.';
+const SCAN_STOPPED = 'Nothing was cleaned, because the scan did not finish.';
 const OUT_OF_TIME = 'Android’s time for the job ran out. It carries on at the next chance.';
 
 export function createAutoCleanService(
@@ -53,7 +53,9 @@ export function createAutoCleanService(
       throw new Problem(scanned.status === 'failed' ? scanned.message : SCAN_STOPPED);
     // No photo is Safe for being similar or blurry, so that slow step is left out.
     await analysis.run({ photos: false, signal });
-    return signal?.aborted ? [] : recommendations.safeRequests();
+    if (signal?.aborted) return [];
+    if (!(await analysis.status('duplicates')).finished) throw new Problem(SCAN_STOPPED);
+    return recommendations.safeRequests();
   }
 
   async function clean(isWanted: () => Promise<boolean>, signal?: AbortSignal): Promise<Cleaning> {
