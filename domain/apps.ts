@@ -19,9 +19,7 @@ export const appDataBytes = ({ dataBytes, cacheBytes }: AppUsage) =>
 
 export const appCacheBytes = (app: AppUsage) => app.cacheBytes ?? 0;
 
-export const APP_SORTS = ['largest', 'unused', 'cache'] as const;
-
-export type AppSort = (typeof APP_SORTS)[number];
+export type AppSort = 'largest' | 'unused' | 'cache';
 
 const RANK: Record<AppSort, (app: AppUsage) => number> = {
   largest: appTotalBytes,
