@@ -80,3 +80,9 @@ export function tilesOf(
     if (tiles.slice(0, from).every((tile) => shortSide(tile) >= minSide)) return tiles;
   }
 }
+
+export const tileAt = (tiles: Tile[], point: { x: number; y: number }) =>
+  tiles.find(
+    ({ x, y, width, height }) =>
+      point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height,
+  );

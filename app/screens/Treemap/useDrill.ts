@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ALL_STORAGE, type FolderNode } from '../../../domain/folderTree';
+import { partsOf, type Part, type Rest } from '../../../domain/treemap';
+import { useBackToCancel } from '../../hooks/useBackToCancel';
+import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useMessages } from '../../hooks/useMessages';
+
+/** Where in the tree the map is. Inside a merged tile, the folder's `skipped` largest parts are left out. */
+export function useDrill() {
+  const navigation = useNavigation();
+  const { say } = useMessages();
+  const query = useLiveQuery(({ folders }) => folders.tree(), null, ['files', 'device']);
+  const [wanted, setWanted] = useState({ path: ALL_STORAGE, skipped: 0 });
+  const folder = query.data?.nearest(wanted.path);
+  const allParts = folder ? partsOf(folder) : [];
+  const skipped =
+    folder?.path === wanted.path && wanted.skipped < allParts.length ? wanted.skipped : 0;
+
+  const openFolder = ({ path }: FolderNode) => setWanted({ path, skipped: 0 });
+  const above = skipped > 0 ? folder : folder?.parent;
+  useBackToCancel(Boolean(above), () => above && openFolder(above));
+
+  function open(item: Part | Rest) {
+    if (item.kind === 'rest') {
+      if (folder && item.from > 0) setWanted({ path: folder.path, skipped: skipped + item.from });
+      else say({ title: 'Too many to draw', detail: 'Each one is in the list under the map.' });
+    } else if (item.kind === 'folder' && item.folder.subfolders.length > 0) openFolder(item.folder);
+    else navigation.navigate('Folder', { folder: item.folder.path });
+  }
+
+  return { query, folder, skipped, parts: allParts.slice(skipped), open, openFolder };
+}
