@@ -17,6 +17,8 @@ export interface Snapshot {
 export const dayOf = (date: number, daysEarlier = 0) =>
   dayjs(date).subtract(daysEarlier, 'day').format('YYYY-MM-DD');
 
+export const startOfDay = (day: string) => dayjs(day).valueOf();
+
 export function snapshotsIn(period: Period, snapshots: Snapshot[], now: number) {
   const [first, last] = [dayOf(now, PERIOD_DAYS[period]), dayOf(now)];
   return snapshots.filter(({ day }) => day >= first && day <= last);
