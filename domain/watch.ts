@@ -28,6 +28,9 @@ export function parseLimit(typed: string): Amount {
     : { value: Math.max(1, Math.round(amount.value * MB)) };
 }
 
+/** For editing. Three decimals would be refused as ambiguous, so they get a fourth. */
+export const limitAsTyped = (bytes: number) => String(bytes / MB).replace(/\.\d{3}$/, '$&0');
+
 /** A folder exactly at its limit has neither passed it nor dropped under it. */
 export function watchStateOf(bytes: number, limitBytes: number, before: WatchState = 'ok') {
   if (bytes === limitBytes) return before;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { parseAmount } from '../../domain/amount';
-import { parseLimit } from '../../domain/watch';
+import { limitAsTyped, parseLimit } from '../../domain/watch';
 
 test.each([
   [' 10 ', 10],
@@ -65,3 +65,8 @@ test('a limit is typed in MB, and has a ceiling', () => {
   expect(parseLimit('1,5')).toEqual({ value: 1_500_000 });
   expect(parseLimit('10000001')).toEqual({ error: 'The limit can be at most 10,000,000 MB.' });
 });
+
+test.each([1, 1_125_000, 1_500_000, 10_000_000, 1e13])(
+  'a limit of %d bytes can be saved again as it is shown',
+  (bytes) => expect(parseLimit(limitAsTyped(bytes))).toEqual({ value: bytes }),
+);
