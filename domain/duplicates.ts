@@ -14,15 +14,9 @@ export interface Duplicate extends FileEntry, DeleteRequest {
   groupSize: number;
   /** `original` stays because it is the oldest, and `chosen` because the owner said so. */
   role: 'original' | 'chosen' | 'copy';
-  /** Why a copy is not preselected, or null. */
-  heldBack: keyof typeof HELD_BACK_TEXT | null;
+  /** Why a copy is not suggested for deletion. `moreSecure` is beside the file that stays. */
+  heldBack: 'kept' | 'appData' | 'moreSecure' | null;
 }
-
-export const HELD_BACK_TEXT = {
-  kept: 'You asked to keep this one',
-  appData: 'An app may need this one',
-  moreSecure: 'Safer here than the one that stays',
-} as const;
 
 export const isInMessenger = ({ source }: Spot) => source !== null && source in MESSENGERS;
 

@@ -1,4 +1,5 @@
 import type { DeleteRequest } from './bin/items';
+import { asSurvivor } from './duplicates';
 import type { FileEntry, Tally } from './file';
 
 /** The most bits in which the difference hashes of similar photos differ. */
@@ -37,4 +38,25 @@ export interface GroupedPhoto extends FileEntry, DeleteRequest {
   group: Tally & { id: number };
   /** Why it is never suggested for deletion, or null. */
   spared: 'sharpest' | 'original' | 'kept' | null;
+}
+
+/**
+ * The owner may pick a keeper too. A photo whose survivor is picked then leans on the sharpest one
+ * of its cluster that stays. `emptied` counts the clusters in which none does.
+ */
+export function requestsFor(picked: GroupedPhoto[], clustered: GroupedPhoto[]) {
+  const going = new Set(picked.map(({ path }) => path));
+  const staying = new Map<number, GroupedPhoto | undefined>();
+  for (const photo of clustered) {
+    if (!staying.get(photo.group.id))
+      staying.set(photo.group.id, going.has(photo.path) ? undefined : photo);
+  }
+  const stayingFor = new Map(clustered.map(({ path, group }) => [path, staying.get(group.id)]));
+
+  const requests = picked.map((photo): DeleteRequest => {
+    if (photo.survivor && !going.has(photo.survivor.path)) return photo;
+    const other = stayingFor.get(photo.path);
+    return { ...photo, survivor: other && asSurvivor(other, false) };
+  });
+  return { requests, emptied: [...staying.values()].filter((photo) => !photo).length };
 }

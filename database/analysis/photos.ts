@@ -74,9 +74,12 @@ export async function regroupPhotos(tx: Orm, cluster: (hashes: string) => Promis
   await rememberKeepers(tx);
 }
 
+/** Every group of one kind, or the group with this id. */
+export type WhichPhotos = PhotoGroupKind | number;
+
 export async function pageOfPhotos(
   orm: Orm,
-  kind: PhotoGroupKind,
+  which: WhichPhotos,
   offset: number,
   limit: number,
 ): Promise<GroupedPhoto[]> {
@@ -88,7 +91,8 @@ export async function pageOfPhotos(
       WHEN ${isKept(['file', 'survivor'])} THEN 'kept' END`,
     rest: sql`
       WHERE files.position IN (
-        SELECT position FROM grouped_photos WHERE group_id ${ofKind(kind)}
+        SELECT position FROM grouped_photos
+        WHERE group_id ${typeof which === 'number' ? sql`= ${which}` : ofKind(which)}
         ORDER BY position LIMIT ${limit} OFFSET ${offset})
       ORDER BY files.position`,
   });

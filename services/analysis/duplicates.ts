@@ -17,15 +17,17 @@ export function createDuplicatesService({ database, events }: ServiceContext, gr
   const tally = () => whenKnown(tallyDuplicates);
   const page = (offset: number, limit: number) =>
     groups.read('duplicates', (orm) => pageOfDuplicates(orm, offset, limit));
+  const copies = async () => (await allPages(page)).filter(({ role }) => role === 'copy');
 
   return {
     tally,
     /** Group after group, each led by the file that stays. */
     page,
     /** Every file that may go. Each names the one that stays as its survivor. */
-    copies: async () => (await allPages(page)).filter(({ role }) => role === 'copy'),
+    copies,
+    suggested: async () => (await copies()).filter(({ heldBack }) => !heldBack),
     reclaimableBytes: async () => (await tally())?.bytes ?? null,
-    copiesOf: ({ path }: FileEntry): Promise<FileEntry[] | null> =>
+    copiesOf: ({ path }: FileEntry) =>
       whenKnown(async (orm) => (await groupAt(orm, path)).filter((other) => other.path !== path)),
     /** From now on this copy is the one that stays, on every screen and for auto-clean. */
     async keepInstead(copy: Duplicate) {

@@ -1,5 +1,4 @@
-import { pageOfPhotos, tallyPhotos } from '../../database/analysis/photos';
-import type { PhotoGroupKind } from '../../domain/photos';
+import { pageOfPhotos, tallyPhotos, type WhichPhotos } from '../../database/analysis/photos';
 import { allPages } from './allPages';
 import type { Groups } from './groups';
 
@@ -11,14 +10,16 @@ export function createPhotosService(groups: Groups) {
         blurry: await tallyPhotos(orm, 'blurry'),
       })),
     );
-  const page = (kind: PhotoGroupKind, offset: number, limit: number) =>
-    groups.read('photos', (orm) => pageOfPhotos(orm, kind, offset, limit));
+  const page = (which: WhichPhotos, offset: number, limit: number) =>
+    groups.read('photos', (orm) => pageOfPhotos(orm, which, offset, limit));
+  const all = (which: WhichPhotos) => allPages((offset, limit) => page(which, offset, limit));
 
   return {
     tally,
     /** Cluster after cluster, each led by its keeper; or the blurriest first. */
     page,
-    all: (kind: PhotoGroupKind) => allPages((offset, limit) => page(kind, offset, limit)),
+    all,
+    suggested: async (which: WhichPhotos) => (await all(which)).filter(({ spared }) => !spared),
     async reclaimableBytes() {
       const found = await tally();
       return found && found.similar.bytes + found.blurry.bytes;

@@ -62,9 +62,9 @@ export function createRecommendationsService(context: ServiceContext, groups: Gr
     /** Dismissed ones too. Null while unknown. */
     cards,
     /** Largest first, each ready to hand to the bin. */
-    page: (id: CardId, offset: number, limit: number) =>
+    page: (id: string, offset: number, limit: number) =>
       filesOn((card) => card.id === id)(offset, limit),
-    files: (id: CardId) => allPages(filesOn((card) => card.id === id)),
+    files: (id: string) => allPages(filesOn((card) => card.id === id)),
     safeRequests: (): Promise<DeleteRequest[]> =>
       allPages(filesOn((card) => isSafe(card) && !card.dismissed)),
 
