@@ -8,10 +8,10 @@ export const LOOPBACK = '127.0.0.1';
 export async function listenOnLoopback(listener?: RequestListener, wantedPort = 0) {
   const server = createServer(listener).listen(wantedPort, LOOPBACK);
   await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const { address, port } = server.address() as AddressInfo;
   return {
     port,
-    url: `http://${LOOPBACK}:${port}`,
+    url: `http://${address}:${port}`,
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');

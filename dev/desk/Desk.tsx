@@ -6,46 +6,32 @@ import { Panel, type PanelProps } from './Panel';
 /** The phone and its panel. The phone is a frame, so the app's window and modals are its size. */
 export function Desk() {
   const frame = useRef<HTMLIFrameElement>(null);
-  const [seen, setSeen] = useState<Pick<PanelProps, 'phone' | 'conditions' | 'now'>>();
-  /** Holding the phone, not a flag, lets a relaunch start in the foreground. */
-  const [leftPhone, setLeftPhone] = useState<Window['phone']>();
-  const inBackground = seen !== undefined && leftPhone === seen.phone;
+  const [seen, setSeen] = useState<PanelProps>();
+  const isAway = seen?.inForeground === false;
 
   useEffect(() => {
     function look() {
       const phone = frame.current?.contentWindow?.phone;
-      if (phone)
-        setSeen({ phone, conditions: phone.controls.conditions(), now: phone.controls.now() });
+      if (!phone) return;
+      const { conditions, now, isInForeground } = phone.controls;
+      setSeen({ phone, conditions: conditions(), now: now(), inForeground: isInForeground() });
     }
     window.addEventListener(PHONE_CHANGED, look);
     return () => window.removeEventListener(PHONE_CHANGED, look);
   }, []);
 
-  function setInBackground(away: boolean) {
-    if (away === inBackground) return;
-    setLeftPhone(away ? seen?.phone : undefined);
-    seen?.phone.controls.setForeground(!away);
-  }
-
   return (
     <div className="desk">
       <main className="handset">
-        <iframe ref={frame} title="Unstow" src={`/?framed${location.hash}`} inert={inBackground} />
-        {inBackground && (
-          <button className="home" onClick={() => setInBackground(false)}>
+        <iframe ref={frame} title="Unstow" src={`/?framed${location.hash}`} inert={isAway} />
+        {isAway && (
+          <button className="home" onClick={() => seen.phone.controls.setForeground(true)}>
             Unstow is in the background. Click to return.
           </button>
         )}
       </main>
       <aside className="panel" aria-label="Phone controls">
-        {seen && (
-          <Panel
-            {...seen}
-            inBackground={inBackground}
-            onBackgroundChange={setInBackground}
-            onRelaunch={() => frame.current?.contentWindow?.location.reload()}
-          />
-        )}
+        {seen && <Panel {...seen} />}
       </aside>
     </div>
   );

@@ -1,18 +1,16 @@
 import dayjs from 'dayjs';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/units';
 import type { Conditions } from '../../test/standIn/conditions';
-import { CARD } from '../preview/description';
 import { AddFile } from './AddFile';
 import { BackgroundJob } from './BackgroundJob';
 import { Choice } from './Choice';
 
+/** The phone, and how it stood at its last change. */
 export interface PanelProps {
   phone: NonNullable<Window['phone']>;
   conditions: Conditions;
   now: number;
-  inBackground: boolean;
-  onBackgroundChange(inBackground: boolean): void;
-  onRelaunch(): void;
+  inForeground: boolean;
 }
 
 const GRANTED = { Granted: true, Denied: false };
@@ -24,25 +22,19 @@ const LEAPS = {
   '30 days': 30 * DAY_MS,
 };
 
-export function Panel(props: PanelProps) {
-  const { phone, conditions, now, inBackground, onBackgroundChange, onRelaunch } = props;
+export function Panel({ phone, conditions, now, inForeground }: PanelProps) {
   const { controls, inMemory } = phone;
   const { grants, notifications, opened } = conditions;
-
-  function openNotification(index: number) {
-    onBackgroundChange(false);
-    controls.openNotification(index);
-  }
 
   return (
     <>
       <h1>{phone.name}</h1>
       {!inMemory && <p>This is a real folder. What Unstow deletes here is really deleted.</p>}
       <div className="row">
-        <button onClick={() => onBackgroundChange(!inBackground)}>
-          {inBackground ? 'Return to app' : 'Leave app'}
+        <button onClick={() => controls.setForeground(!inForeground)}>
+          {inForeground ? 'Leave app' : 'Return to app'}
         </button>
-        <button onClick={onRelaunch}>Relaunch</button>
+        <button onClick={phone.relaunch}>Relaunch</button>
         <button onClick={phone.reset}>{inMemory ? 'Reset phone' : 'Reset app'}</button>
       </div>
 
@@ -95,9 +87,9 @@ export function Panel(props: PanelProps) {
           <h2>Files</h2>
           <Choice
             label="SD card"
-            value={conditions.ejectedVolumes.includes(CARD)}
-            options={{ Inserted: false, Removed: true }}
-            onChange={(removed) => controls.set({ ejectedVolumes: removed ? [CARD] : [] })}
+            value={conditions.ejectedVolumes.length === 0}
+            options={{ Inserted: true, Removed: false }}
+            onChange={controls.insertCard}
           />
           <Choice
             label="Listing"
@@ -125,7 +117,11 @@ export function Panel(props: PanelProps) {
         <h2>From the app</h2>
         {notifications.length === 0 && <p>No notifications.</p>}
         {notifications.map(({ title, body }, index) => (
-          <button key={index} className="notification" onClick={() => openNotification(index)}>
+          <button
+            key={index}
+            className="notification"
+            onClick={() => controls.openNotification(index)}
+          >
             <strong>{title}</strong> {body}
           </button>
         ))}

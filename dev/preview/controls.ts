@@ -2,14 +2,32 @@ import { BIN_FOLDER } from '../../domain/bin/names';
 import { nameOf } from '../../domain/paths';
 import type { Services } from '../../services';
 import type { Conditions } from '../../test/standIn/conditions';
-import { absolute, describedFile, INTERNAL, type FileDescription } from './description';
+import { absolute, CARD, describedFile, INTERNAL, type FileDescription } from './description';
 import type { Hardware } from './hardware';
+import { announceChange } from './lastingConditions';
 
 export type PhoneControls = ReturnType<typeof phoneControls>;
 
 /** What happens to a phone outside the app, for the panel and the tests. Plain data in and out. */
 export function phoneControls(hardware: Hardware, services: () => Promise<Services>) {
   const { device, conditions, happenings } = hardware;
+  let inForeground = true;
+
+  const set = (changes: Partial<Conditions>) => void Object.assign(conditions, changes);
+
+  function setForeground(isBack: boolean) {
+    inForeground = isBack;
+    happenings.emit('foreground', isBack);
+    announceChange();
+  }
+
+  /** As in Android's settings: the owner leaves the app, makes the change, and comes back. */
+  function setWhileAway(changes: Partial<Conditions>) {
+    if (!inForeground) return set(changes);
+    setForeground(false);
+    set(changes);
+    setForeground(true);
+  }
 
   function disk() {
     if (!hardware.disk) throw new Error('This phone is a real folder: use the files themselves.');
@@ -25,13 +43,10 @@ export function phoneControls(hardware: Hardware, services: () => Promise<Servic
 
   return {
     conditions: (): Conditions => ({ ...conditions }),
-    set: (changes: Partial<Conditions>) => void Object.assign(conditions, changes),
-    /** As in Android's settings: the owner leaves the app, changes these, and comes back. */
-    grant(changes: Partial<Conditions['grants']>) {
-      happenings.emit('foreground', false);
-      conditions.grants = { ...conditions.grants, ...changes };
-      happenings.emit('foreground', true);
-    },
+    set,
+    grant: (changes: Partial<Conditions['grants']>) =>
+      setWhileAway({ grants: { ...conditions.grants, ...changes } }),
+    insertCard: (inserted: boolean) => setWhileAway({ ejectedVolumes: inserted ? [] : [CARD] }),
 
     file,
     filesUnder,
@@ -50,12 +65,18 @@ export function phoneControls(hardware: Hardware, services: () => Promise<Servic
     now: () => device.clock.now(),
     /** Moves the date and the uptime on. It fires no timer. */
     passTime: (ms: number) => void (conditions.passedMs += ms),
-    setForeground: (inForeground: boolean) => happenings.emit('foreground', inForeground),
+    setForeground,
+    isInForeground: () => inForeground,
     openNotification(index = 0) {
       conditions.notifications = conditions.notifications.filter((_, at) => at !== index);
+      if (!inForeground) setForeground(true);
       happenings.emit('notificationOpened');
     },
-    runBackgroundJob: async () => void (await (await services()).background.run()),
+    async runBackgroundJob() {
+      const { housekept, background } = await services();
+      await housekept;
+      await background.run();
+    },
     /** Scans and analyses, as the Scan button does. */
     scan: async () => (await services()).checkup.run(),
   };

@@ -47,6 +47,7 @@ export async function startPhone(): Promise<Device> {
     name,
     inMemory: hardware.disk !== null,
     controls: phoneControls(hardware, async () => (await runtimeOf(device)).services),
+    relaunch: () => location.reload(),
     reset() {
       saved.write('madeAt', null);
       location.reload();

@@ -6,6 +6,12 @@ declare global {
     /** Set before the page loads, by whoever drives the browser. */
     phoneDescription?: PhoneDescription;
     /** There once the phone has started. */
-    phone?: { name: string; inMemory: boolean; controls: PhoneControls; reset(): void };
+    phone?: {
+      name: string;
+      inMemory: boolean;
+      controls: PhoneControls;
+      relaunch(): void;
+      reset(): void;
+    };
   }
 }
