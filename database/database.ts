@@ -1,17 +1,19 @@
 import { Mutex } from 'async-mutex';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import type { SqlConnection } from '../device/device';
-import { isDiskFull } from '../domain/problem';
+import type { Home } from './home';
 
 export type Orm = SqliteRemoteDatabase;
 
 export interface Database {
   /** Never sees half of a write. Do not use it inside `write`, which it would wait for. */
   read: Orm;
-  /** One transaction. On a full disk it gives up the reserve and runs `work` once more. */
+  /** One transaction. On a full disk `work` runs again, with the reserve or else in memory. */
   write<Result>(work: (tx: Orm) => Promise<Result>): Promise<Result>;
   /** One transaction for what can be made again, and so may not spend the reserve. */
   writeBulk<Result>(work: (tx: Orm) => Promise<Result>): Promise<Result>;
+  /** If a full disk drove the database into memory, saves it again, provided that it fits now. */
+  returnToDisk(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -38,22 +40,16 @@ export async function inTransaction<Result>(
 }
 
 /** There is one connection, so statements and transactions take turns on it. */
-export function createDatabase(
-  connection: SqlConnection,
-  makeRoom: () => Promise<boolean>,
-): Database {
+export function createDatabase(home: Home): Database {
   const turn = new Mutex();
-  const tx = ormOver((sql, params) => connection.query(sql, params));
-  const writeBulk: Database['write'] = (work) =>
-    turn.runExclusive(() => inTransaction(connection, () => work(tx)));
+  const query: SqlConnection['query'] = (sql, params) => home.connection.query(sql, params);
+  const tx = ormOver(query);
+  const transact: Database['write'] = (work) => inTransaction(home.connection, () => work(tx));
   return {
-    read: ormOver((sql, params) => turn.runExclusive(() => connection.query(sql, params))),
-    writeBulk,
-    write: (work) =>
-      writeBulk(work).catch(async (error: unknown) => {
-        if (isDiskFull(error) && (await makeRoom())) return writeBulk(work);
-        throw error;
-      }),
-    close: () => turn.runExclusive(() => connection.close()),
+    read: ormOver((sql, params) => turn.runExclusive(() => query(sql, params))),
+    write: (work) => turn.runExclusive(() => home.findingRoom(() => transact(work))),
+    writeBulk: (work) => turn.runExclusive(() => transact(work)),
+    returnToDisk: () => turn.runExclusive(() => home.returnToDisk()),
+    close: () => turn.runExclusive(() => home.connection.close()),
   };
 }
