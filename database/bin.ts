@@ -55,7 +55,7 @@ export const selectHeld = (
 ): Promise<(HeldFile & Terms)[]> =>
   orm
     .select({
-      ...omit(getTableColumns(binBatches), ['id']),
+      ...omit(getTableColumns(binBatches), ['id', 'seenAt']),
       ...omit(getTableColumns(binItems), ['batchId', 'searchKey']),
     })
     .from(binItems)
@@ -97,6 +97,9 @@ export async function addBatch(tx: Orm, { volume, batch }: Address, terms: Terms
 export const amendTerms = (tx: Orm, where: SQL | undefined, terms: Partial<Terms>) =>
   tx.update(binBatches).set(terms).where(where);
 
+export const markSeen = (tx: Orm, batches: KnownBatch[], seenAt: number) =>
+  tx.update(binBatches).set({ seenAt }).where(inBatches(batches));
+
 /** Shows the batch in the bin, and leaves it there until the owner decides. */
 export const holdIndefinitely = (tx: Orm, address: Address) =>
   amendTerms(tx, isAt(address), { hold: 'indefinite', expiresAt: null });
@@ -110,7 +113,7 @@ export function addHeld(tx: Orm, batchId: number, files: HeldFile[]) {
     storedSearchKey(file.originalPath),
   ]);
   return tx.run(sql`
-    INSERT INTO bin_items
+    INSERT OR REPLACE INTO bin_items
     SELECT ${batchId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM ${eachOf(rows)}`);
 }
 

@@ -3,14 +3,18 @@ import { MB } from '../domain/units';
 
 export const RESERVE_BYTES = 4 * MB;
 
+/** On a full phone, a scan or another app soon takes whatever comes free, so it goes a slice at a time. */
+const SLICE_BYTES = RESERVE_BYTES / 8;
+
 /** True if space was given back, so a write that found the disk full is worth another try. */
 export const releaseReserve = async (storage: DeviceStorage) =>
-  storage.releaseReserve(await storage.getPrivateFolder());
+  storage.releaseReserve(await storage.getPrivateFolder(), SLICE_BYTES);
 
-/** Never takes the last of the space, which is what the reserve is there to provide. */
+/** Never takes more than half of what is free. */
 export async function refillReserve(storage: DeviceStorage) {
   const [internal] = await storage.getVolumes();
-  if (!internal || (await storage.getDiskStats(internal.root)).freeBytes < 2 * RESERVE_BYTES)
-    return;
-  await storage.fillReserve(await storage.getPrivateFolder(), RESERVE_BYTES);
+  if (!internal) return;
+  const { freeBytes } = await storage.getDiskStats(internal.root);
+  const bytes = Math.min(RESERVE_BYTES, Math.floor(freeBytes / 2));
+  await storage.fillReserve(await storage.getPrivateFolder(), bytes);
 }

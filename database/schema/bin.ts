@@ -13,6 +13,8 @@ export const binBatches = sqliteTable('bin_batches', {
   stayMs: integer('stay_ms'),
   bootId: text('boot_id'),
   uptimeMs: integer('uptime_ms'),
+  /** When the owner saw it in the bin after a leap in the date. */
+  seenAt: integer('seen_at'),
 });
 
 export const binItems = sqliteTable('bin_items', {

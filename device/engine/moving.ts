@@ -11,5 +11,5 @@ export const engineMoving = (call: EngineCall): FileMoving => ({
   listBatches: (volume) => call('listBatches', { volume }),
   readBatch: (address) => call('readBatch', address),
   fillReserve: (folder, bytes) => call('fillReserve', { folder, bytes }),
-  releaseReserve: (folder) => call('releaseReserve', { folder }),
+  releaseReserve: (folder, bytes) => call('releaseReserve', { folder, bytes }),
 });

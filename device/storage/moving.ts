@@ -9,7 +9,8 @@ export interface BatchAddress {
 
 export interface BatchSummary {
   id: string;
-  fileCount: number;
+  /** Null when its folder cannot be read. */
+  fileCount: number | null;
   /** Set when a restore began at this time, by the disk's clock, and never ended. */
   restoringSince: number | null;
 }
@@ -32,9 +33,10 @@ export interface FileMoving {
   tidyBatch(address: BatchAddress): Promise<void>;
   /** Null when the bin cannot be read. */
   listBatches(volume: string): Promise<BatchSummary[] | null>;
-  /** The record is empty when it is missing or unreadable. */
-  readBatch(address: BatchAddress): Promise<{ record: string; files: FileStamp[] }>;
+  /** Null when its folder cannot be read. The record is empty when it is missing or unreadable. */
+  readBatch(address: BatchAddress): Promise<{ record: string; files: FileStamp[] } | null>;
+  /** Grows the reserve to this size. Never shrinks it. */
   fillReserve(folder: string, bytes: number): Promise<void>;
-  /** True if there was a reserve to give up. */
-  releaseReserve(folder: string): Promise<boolean>;
+  /** Gives up this much of the reserve. False if none was left. */
+  releaseReserve(folder: string, bytes: number): Promise<boolean>;
 }

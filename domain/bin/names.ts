@@ -25,7 +25,8 @@ function fitName(name: string, suffix: string): string {
 
 /** Keeps the file's own name, so that it can be told and opened even without its record. */
 export const heldNameFor = (path: string, number: number) =>
-  fitName(`${number}-${nameOf(path)}`, '');
+  // An SD card drops dots from the end of a name, which would then no longer match its record.
+  fitName(`${number}-${nameOf(path)}`, '').replace(/[. ]+$/, '');
 
 export const recoveredPath = (volume: string, heldName: string) =>
   `${volume}/${RECOVERED_FOLDER}/${heldName.replace(/^\d+-(?!\.{0,2}$)/, '')}`;

@@ -1,5 +1,7 @@
 import { str as crc32 } from 'crc-32';
 import * as z from 'zod/mini';
+import { folderOf } from '../paths';
+import { placeOf } from '../place';
 import { DAY_MS } from '../units';
 import { BIN_FOLDER } from './names';
 import { MIN_UNATTENDED_DAYS, type Terms } from './terms';
@@ -20,19 +22,40 @@ const ESCAPING = new RegExp(`(^|/)\\.{0,2}(/|$)|\\0|^\\${BIN_FOLDER}(/|$)`, 'i')
 /** True if the path stays on its volume and out of the bin. */
 export const isConfined = (relativePath: string) => !ESCAPING.test(relativePath);
 
-const header = z.object({
-  version: z.literal(FORMAT_VERSION),
-  terms: z.object({
-    hold: z.enum(['retention', 'undo']),
-    deletedAt: z.int(),
-    expiresAt: z.nullable(z.int()),
-    stayMs: z.nullable(z.int().check(z.gte(MIN_UNATTENDED_DAYS * DAY_MS))),
-    bootId: z.nullable(z.string()),
-    uptimeMs: z.nullable(z.int()),
-  }),
+/** Android would turn a rename into an app's private folder into a copy. */
+const canReturnTo = (relativePath: string) =>
+  isConfined(relativePath) && placeOf(folderOf(relativePath)).area !== 'appPrivate';
+
+const time = z.int().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
+
+const undoTerms = z.object({
+  hold: z.literal('undo'),
+  deletedAt: time,
+  expiresAt: z.null(),
+  stayMs: z.null(),
+  bootId: z.null(),
+  uptimeMs: z.null(),
 });
 
-const entry = z.tuple([z.string(), z.string().check(z.refine(isConfined))]);
+const retentionTerms = z
+  .object({
+    hold: z.literal('retention'),
+    deletedAt: time,
+    expiresAt: z.nullable(time),
+    stayMs: time.check(z.gte(MIN_UNATTENDED_DAYS * DAY_MS)),
+    bootId: z.string(),
+    uptimeMs: time,
+  })
+  .check(
+    z.refine(({ deletedAt, expiresAt, stayMs }) => (expiresAt ?? Infinity) >= deletedAt + stayMs),
+  );
+
+const header = z.object({
+  version: z.literal(FORMAT_VERSION),
+  terms: z.union([undoTerms, retentionTerms]),
+});
+
+const entry = z.tuple([z.string(), z.string().check(z.refine(canReturnTo))]);
 
 const checksum = (json: string) => (crc32(json) >>> 0).toString(16).padStart(8, '0');
 

@@ -1,5 +1,5 @@
 import type { Retention } from '../preferences';
-import { DAY_MS, SECOND_MS } from '../units';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../units';
 
 export const UNDO_MS = 8 * SECOND_MS;
 
@@ -7,6 +7,9 @@ export const UNDO_MS = 8 * SECOND_MS;
 export const MIN_UNATTENDED_DAYS = 7;
 
 const LEAP_MS = 365 * DAY_MS;
+
+/** Clocks drift, and the network nudges the date. Less than this is no disagreement. */
+const DRIFT_MS = HOUR_MS;
 
 /**
  * `retention` lasts until expiry, `undo` only as long as the undo offer, and `android` as long as
@@ -25,7 +28,9 @@ export interface Moment {
 export interface Terms {
   hold: Hold;
   deletedAt: number;
+  /** Null when there is no end, or the date was too wrong to name one. */
   expiresAt: number | null;
+  /** Counted from `uptimeMs` in the boot `bootId`. */
   stayMs: number | null;
   bootId: string | null;
   uptimeMs: number | null;
@@ -55,29 +60,37 @@ export function steadyDate(mark: Moment | null, now: Moment): number {
 
 export const hasLeapt = (lastSeenDate: number, now: Moment) => now.date - lastSeenDate > LEAP_MS;
 
-export function termsFor(retention: Retention, now: Moment, steady: number): Terms {
-  if (retention === 'off') return openTerms('undo', now.date);
-  const stayMs = retention * DAY_MS;
-  // From the later date, so that putting a slow clock right does not cut the stay short.
-  const expiresAt = Math.max(now.date, steady) + stayMs;
-  return {
-    hold: 'retention',
-    deletedAt: now.date,
-    expiresAt,
-    stayMs,
-    bootId: now.bootId,
-    uptimeMs: now.uptimeMs,
-  };
+/** A date that has gone backwards names no expiry, since putting it right would cut the stay short. */
+const stayFrom = (stayMs: number, { date, bootId, uptimeMs }: Moment, steady: number) => ({
+  expiresAt: steady - date > DRIFT_MS ? null : Math.max(date, steady) + stayMs,
+  stayMs,
+  bootId,
+  uptimeMs,
+});
+
+export const termsFor = (retention: Retention, now: Moment, steady: number): Terms =>
+  retention === 'off'
+    ? openTerms('undo', now.date)
+    : { hold: 'retention', deletedAt: now.date, ...stayFrom(retention * DAY_MS, now, steady) };
+
+/** Null when the batch does not expire. The date counts only where the uptime clock cannot. */
+export function timeLeftMs(terms: Terms, now: Moment, steady: number): number | null {
+  const { hold, expiresAt, stayMs } = terms;
+  if (hold === 'android' && expiresAt !== null) return expiresAt - now.date;
+  if (hold !== 'retention' || stayMs === null) return null;
+  const held = uptimeSince(terms, now);
+  if (held !== null) return stayMs - held;
+  return Math.min(stayMs, (expiresAt ?? Infinity) - Math.min(now.date, steady));
 }
 
-/** Null when the batch does not expire. Where the clocks disagree, the one that leaves more time wins. */
-export function timeLeftMs(terms: Terms, now: Moment, steady: number): number | null {
-  if (terms.expiresAt === null) return null;
-  if (terms.hold === 'android') return terms.expiresAt - now.date;
-  if (terms.hold !== 'retention' || terms.stayMs === null) return null;
-  const held = uptimeSince(terms, now);
-  if (held !== null) return terms.stayMs - held;
-  return Math.min(terms.stayMs, terms.expiresAt - Math.min(now.date, steady));
+/**
+ * After a change of date, counts what is left of the stay afresh, so that a restart does not leave
+ * only the wrong date to go by. Null while the terms still fit the date.
+ */
+export function recountedStay(terms: Terms, now: Moment, steady: number): Partial<Terms> | null {
+  const leftMs = terms.hold === 'retention' ? (timeLeftMs(terms, now, steady) ?? 0) : 0;
+  const error = Math.abs((terms.expiresAt ?? Infinity) - leftMs - now.date);
+  return leftMs > 0 && error > DRIFT_MS ? stayFrom(leftMs, now, steady) : null;
 }
 
 export const daysLeft = (leftMs: number) => Math.max(0, Math.ceil(leftMs / DAY_MS));

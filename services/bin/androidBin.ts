@@ -107,14 +107,22 @@ export const moveToAndroidBin = (job: BinJob, files: Deletable[]) =>
       : job.sift(media, ({ heldAs }) => (held.has(heldAs) ? null : 'failed'));
   });
 
+/** A gallery may have restored or deleted an item since it was listed, and its address would still act on it. */
+async function stillHeld(job: BinJob, files: HeldFile[]) {
+  const held = await followAndroidBin(job);
+  return job.sift(files, ({ heldAs }) => (held.has(heldAs) ? null : 'notInBin'));
+}
+
 export const restoreFromAndroidBin = (job: BinJob, files: HeldFile[]) =>
   inRequests(job, files, async (slice): Promise<RestoredFile[]> => {
-    job.declined = !(await job.storage.requestMediaRestore(urisOf(slice)));
+    const binned = await stillHeld(job, slice);
+    if (binned.length === 0) return [];
+    job.declined = !(await job.storage.requestMediaRestore(urisOf(binned)));
     if (job.declined) return [];
-    const paths = await job.storage.findMediaPaths(urisOf(slice));
+    const paths = await job.storage.findMediaPaths(urisOf(binned));
     const restored = job.sift(
-      slice.map((file, at) => ({ ...file, path: paths[at] ?? '' })),
-      ({ path }) => (path ? null : 'missing'),
+      binned.map((file, at) => ({ ...file, path: paths[at] ?? '' })),
+      ({ path }) => (path ? null : 'failed'),
     );
     await recordRestored(job, restored);
     return restored;
@@ -122,9 +130,7 @@ export const restoreFromAndroidBin = (job: BinJob, files: HeldFile[]) =>
 
 export const purgeFromAndroidBin = (job: BinJob, files: HeldFile[]) =>
   inRequests(job, files, async (slice) => {
-    // A gallery may have restored an item since it was listed, and its address would still delete it.
-    const heldBefore = await followAndroidBin(job);
-    const binned = job.sift(slice, ({ heldAs }) => (heldBefore.has(heldAs) ? null : 'notInBin'));
+    const binned = await stillHeld(job, slice);
     if (binned.length === 0) return [];
     job.declined = !(await job.storage.requestMediaPurge(urisOf(binned)));
     const held = await followAndroidBin(job);

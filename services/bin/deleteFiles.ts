@@ -52,8 +52,10 @@ async function erase(job: BinJob, files: Deletable[]) {
       erased.push(job.sift(cleared, await job.storage.deleteNow(volume, cleared)));
     });
   }
-  await job.storage.announceChanges(files.map(({ path }) => path));
-  await job.refreshIndex(files.map(({ path }) => path));
+  const paths = files.map(({ path }) => path);
+  await job.announce(paths);
+  await job.refreshIndex(paths);
+  await job.reclaimRoom();
   return erased.flat();
 }
 

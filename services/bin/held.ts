@@ -1,10 +1,10 @@
 import { differenceBy, partition } from 'es-toolkit';
 import { groupByBatch, holdIndefinitely } from '../../database/bin';
 import { locationOf, type HeldFile } from '../../domain/bin/items';
-import { refillReserve } from '../reserve';
 import { purgeFromAndroidBin, restoreFromAndroidBin } from './androidBin';
 import type { BinJob } from './job';
 import { purgeFromOwnBin, restoreFromOwnBin } from './ownBin';
+import { reconcileOwnBin } from './reconcile';
 
 /** The files that can be reached now: those in the app's bin, and those in Android's. */
 function reachable(job: BinJob, files: HeldFile[]) {
@@ -17,6 +17,8 @@ function reachable(job: BinJob, files: HeldFile[]) {
 
 export async function restoreHeld(job: BinJob, files: HeldFile[]) {
   const [own, androids] = reachable(job, files);
+  // A card pulled out during an earlier restore may still have names reserved on it.
+  if (own.length > 0) await reconcileOwnBin(job).catch(() => {});
   return [...(await restoreFromOwnBin(job, own)), ...(await restoreFromAndroidBin(job, androids))];
 }
 
@@ -26,7 +28,7 @@ export async function purgeHeld(job: BinJob, files: HeldFile[]) {
     ...(await purgeFromOwnBin(job, own)),
     ...(await purgeFromAndroidBin(job, androids)),
   ];
-  if (purged.length > 0) await refillReserve(job.storage);
+  if (purged.length > 0) await job.reclaimRoom();
   return purged;
 }
 

@@ -5,17 +5,19 @@ import {
   shownInBin,
   tallyHeld,
   type BinFilter,
-  type KnownBatch,
 } from '../../database/bin';
 import type { BinItem, HeldFile } from '../../domain/bin/items';
-import { daysLeft } from '../../domain/bin/terms';
+import { daysLeft, timeLeftMs } from '../../domain/bin/terms';
 import { explain } from '../../domain/problem';
 import type { ServiceContext } from '../context';
+import { followAndroidBin } from './androidBin';
 import { readBinClock } from './clock';
 import { createDeleteFiles } from './deleteFiles';
+import { acceptLeaps, purgeExpired } from './expiry';
 import { endUndoHold, purgeHeld, restoreHeld } from './held';
 import type { BinJob } from './job';
-import { createBinRunner, reconcile } from './runner';
+import { reconcileOwnBin } from './reconcile';
+import { createBinRunner } from './runner';
 import { createUndoOffers, type Deletion } from './undoOffers';
 
 export type BinService = ReturnType<typeof createBinService>;
@@ -26,21 +28,44 @@ export function createBinService(context: ServiceContext) {
     device,
     events,
   } = context;
-  const runner = createBinRunner(context);
-  /** Batches that this run of the app has offered to undo. Any other undo hold is from a run that died. */
+  /** Batches that this run of the app has offered to undo. Any other undo hold is stranded. */
   const offeredBatches = new Set<string | null>();
 
-  const settle = <Done extends HeldFile>(
+  /** Catches up with the disk, and puts back what was only waiting for an undo that never came. */
+  async function recover(job: BinJob) {
+    await reconcileOwnBin(job);
+    const stranded = (await knownBatches(read)).filter(
+      ({ hold, batch }) => hold === 'undo' && !offeredBatches.has(batch),
+    );
+    const restored = await endUndoHold(
+      job,
+      await selectHeld(read, inBatches(stranded)),
+      restoreHeld,
+    );
+    await followAndroidBin(job);
+    return restored;
+  }
+
+  const runner = createBinRunner(context, recover);
+
+  function settle<Done extends HeldFile>(
     action: 'restore' | 'purge',
     { files, heldBy }: Deletion,
     act: (job: BinJob, files: HeldFile[]) => Promise<Done[]>,
-  ) =>
-    runner.run({ action, total: files.length }, async (job) => {
-      for (const { batch } of files) offeredBatches.delete(batch);
+  ) {
+    const batches = new Set(files.map(({ batch }) => batch));
+    const release = () => batches.forEach((batch) => offeredBatches.delete(batch));
+    const outcome = runner.run({ action, total: files.length }, async (job) => {
+      release();
       const done = await (heldBy === 'nobody' ? endUndoHold(job, files, act) : act(job, files));
       offers.drop(done);
+      if (job.failures.some(({ fault }) => fault === 'missing'))
+        await reconcileOwnBin(job, batches);
       return done;
     });
+    // Also if the job could not even begin, or its files would stay out of sight.
+    return outcome.finally(release);
+  }
 
   const offers = createUndoOffers(events, (deletion) => {
     if (deletion.heldBy !== 'nobody') return;
@@ -49,21 +74,8 @@ export function createBinService(context: ServiceContext) {
     );
   });
 
-  const heldWhere = async (which: (batch: KnownBatch) => boolean) =>
-    selectHeld(read, inBatches((await knownBatches(read)).filter(which)));
-
-  /** Catches up with the disk, and puts back what was only waiting for an undo when the app died. */
-  const recover = () =>
-    runner.run(null, async (job) => {
-      await reconcile(job);
-      const stranded = await heldWhere(
-        ({ hold, batch }) => hold === 'undo' && !offeredBatches.has(batch),
-      );
-      return endUndoHold(job, stranded, restoreHeld);
-    });
-
   return {
-    recover,
+    recover: () => runner.run(null, recover),
     deleteFiles: createDeleteFiles(context, runner, (deletion) => {
       for (const { batch } of deletion.files) offeredBatches.add(batch);
       offers.make(deletion);
@@ -76,39 +88,27 @@ export function createBinService(context: ServiceContext) {
     purge: (files: HeldFile[]) => settle('purge', { files, heldBy: 'bin' }, purgeHeld),
     stop: runner.stop,
 
-    purgeExpired: (signal?: AbortSignal) =>
-      runner.run(
-        null,
-        async (job) => {
-          const clock = await readBinClock(context);
-          if (await clock.hasLeapt()) return [];
-          await clock.accept();
-          return purgeHeld(
-            job,
-            await heldWhere(
-              (batch) => batch.hold === 'retention' && (clock.timeLeftMs(batch) ?? 1) <= 0,
-            ),
-          );
-        },
-        signal,
-      ),
+    purgeExpired: (signal?: AbortSignal) => runner.run(null, purgeExpired, signal),
 
-    /** The owner is looking at the bin, so a leap in the date may count from now on. */
+    /** The owner has opened the bin. */
     async visit() {
-      await recover();
-      const clock = await readBinClock(context);
-      if (await clock.hasLeapt()) await clock.accept();
+      await runner.run(null, async (job) => {
+        const restored = await recover(job);
+        await acceptLeaps(job);
+        return restored;
+      });
     },
 
     tally: (filter: BinFilter = {}) => tallyHeld(read, shownInBin(filter)),
     /** Newest deletion first. */
     async items(filter: BinFilter = {}, offset?: number, limit?: number): Promise<BinItem[]> {
-      const clock = await readBinClock(context);
+      const { now, steady } = await readBinClock(context);
       const mounted = new Set((await device.storage.getVolumes()).map(({ root }) => root));
       return (await selectHeld(read, shownInBin(filter), offset, limit)).map((item) => {
-        const leftMs = clock.timeLeftMs(item);
+        const leftMs = timeLeftMs(item, now, steady);
         return {
           ...item,
+          expiresAt: item.expiresAt ?? (leftMs === null ? null : now.date + leftMs),
           daysLeft: leftMs === null ? null : daysLeft(leftMs),
           available: mounted.has(item.volume),
         };

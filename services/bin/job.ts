@@ -7,9 +7,12 @@ import { explain } from '../../domain/problem';
 import { volumeOf, type Volume } from '../../domain/volume';
 import type { ServiceContext } from '../context';
 import type { BinProgress } from '../events';
+import { refillReserve } from '../reserve';
 
 const FIRST_STEP = 32;
+const LARGEST_STEP = 2048;
 const QUICK_STEP_MS = 100;
+const SLOW_STEP_MS = 1000;
 
 const UNSAVED = 'Your files are safe, but Unstow could not update its lists. It will catch up.';
 
@@ -65,8 +68,10 @@ export class BinJob {
       const step = items.slice(at, at + this.stepSize);
       const began = performance.now();
       await act(step);
-      if (step.length === this.stepSize && performance.now() - began < QUICK_STEP_MS)
-        this.stepSize *= 4;
+      const tookMs = performance.now() - began;
+      if (tookMs > SLOW_STEP_MS) this.stepSize = FIRST_STEP;
+      if (tookMs < QUICK_STEP_MS && step.length === this.stepSize)
+        this.stepSize = Math.min(LARGEST_STEP, this.stepSize * 4);
       at += step.length;
       this.advance(step.length);
     }
@@ -93,12 +98,27 @@ export class BinJob {
       .catch((error: unknown) => events.emit('problem', explain(error, UNSAVED)));
   }
 
+  /** Galleries catch up by themselves in the end, so a failure here fails nothing. */
+  async announce(paths: string[]) {
+    if (paths.length > 0) await this.storage.announceChanges(paths).catch(() => {});
+  }
+
+  /** Space has come free. A full disk may have cost the reserve, and the database its place there. */
+  async reclaimRoom() {
+    await refillReserve(this.storage).catch(() => {});
+    await this.context.database.returnToDisk();
+  }
+
   /** Makes the index agree with the disk about these paths. Returns the files that are there. */
   async refreshIndex(paths: string[]) {
     if (paths.length === 0) return [];
     const present = (await this.storage.statFiles(paths)).filter((stamp) => stamp !== null);
+    const lost = await this.lostReach();
     await this.record(async (tx) => {
-      await forgetFiles(tx, paths);
+      await forgetFiles(
+        tx,
+        paths.filter((path) => !lost(path)),
+      );
       await rememberFiles(tx, present, this.volumes);
     });
     return present;

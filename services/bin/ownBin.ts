@@ -1,7 +1,7 @@
 import { chunk, groupBy } from 'es-toolkit';
 import { addBatch, addHeld, groupByBatch, removeHeld } from '../../database/bin';
 import { forgetFiles } from '../../database/files/edits';
-import type { BatchAddress } from '../../device/storage/moving';
+import type { BatchAddress, Faults } from '../../device/storage/moving';
 import { locationOf, type HeldFile } from '../../domain/bin/items';
 import { heldNameFor, MAX_RESTORE_ATTEMPTS, restorePath } from '../../domain/bin/names';
 import { writeRecord } from '../../domain/bin/record';
@@ -20,16 +20,24 @@ const MAX_BATCH_FILES = 5000;
 const newBatchName = (date: number) =>
   `${date.toString(36)}-${Math.random().toString(36).slice(2, 10)}`;
 
-const addressOf = ({ volume, batch }: HeldFile): BatchAddress => ({ volume, batch: batch ?? '' });
+export const addressOf = ({ volume, batch }: Pick<HeldFile, 'volume' | 'batch'>): BatchAddress => ({
+  volume,
+  batch: batch ?? '',
+});
 
-async function createBatch({ storage }: BinJob, address: BatchAddress, record: string) {
-  const attempt = async () => {
-    const fault = await storage.createBatch(address, record);
-    if (fault) await storage.tidyBatch(address);
-    return fault;
-  };
-  const fault = await attempt();
-  return fault === 'noSpace' && (await releaseReserve(storage)) ? attempt() : fault;
+/** Even a rename can need space. Tries again for as long as the reserve, on internal storage, has some. */
+async function drawingOnReserve<Item>(
+  job: BinJob,
+  volume: string,
+  items: Item[],
+  act: (items: Item[]) => Promise<Faults>,
+): Promise<Faults> {
+  const faults = await act(items);
+  const cramped = items.filter((_, at) => faults[at] === 'noSpace');
+  const canHelp = cramped.length > 0 && volume === job.volumes[0]?.root;
+  if (!canHelp || !(await releaseReserve(job.storage))) return faults;
+  const retried = await drawingOnReserve(job, volume, cramped, act);
+  return faults.flatMap((fault) => (fault === 'noSpace' ? retried.splice(0, 1) : fault));
 }
 
 async function moveBatchIn(job: BinJob, volume: string, requests: Deletable[], terms: Terms) {
@@ -45,15 +53,21 @@ async function moveBatchIn(job: BinJob, volume: string, requests: Deletable[], t
     terms,
     files.map(({ heldName, path }) => [heldName, relativeTo(path, volume)]),
   );
-  const unrecorded = await createBatch(job, address, record);
+  const [unrecorded = null] = await drawingOnReserve(job, volume, [record], async () => {
+    const fault = await job.storage.createBatch(address, record);
+    if (fault) await job.storage.tidyBatch(address);
+    return [fault];
+  });
 
   const held: HeldFile[] = [];
   await job.inSteps(
     job.sift(files, () => unrecorded),
     async (step) => {
       const cleared = await withSurvivorsIntact(job, step);
-      const moved = job.sift(cleared, await job.storage.moveToTrash(address, cleared));
-      for (const { path, heldName, sizeBytes, modifiedAt } of moved) {
+      const faults = await drawingOnReserve(job, volume, cleared, (some) =>
+        job.storage.moveToTrash(address, some),
+      );
+      for (const { path, heldName, sizeBytes, modifiedAt } of job.sift(cleared, faults)) {
         held.push({
           volume,
           batch: address.batch,
@@ -75,7 +89,7 @@ async function moveBatchIn(job: BinJob, volume: string, requests: Deletable[], t
     await addHeld(tx, await addBatch(tx, address, terms), held);
     await forgetFiles(tx, paths);
   });
-  await job.storage.announceChanges([...paths, ...held.map(locationOf)]);
+  await job.announce([...paths, ...held.map(locationOf)]);
   return held;
 }
 
@@ -100,9 +114,11 @@ async function moveOut(
   attempt = 0,
 ): Promise<RestoredFile[]> {
   const targets = files.map((file) => ({ ...file, path: restorePath(file.originalPath, attempt) }));
-  const faults = await job.storage.restore(
-    address,
-    targets.map(({ heldAs, path }) => ({ heldName: heldAs, path })),
+  const faults = await drawingOnReserve(job, address.volume, targets, (some) =>
+    job.storage.restore(
+      address,
+      some.map(({ heldAs, path }) => ({ heldName: heldAs, path })),
+    ),
   );
   const isRetried = (at: number) => faults[at] === 'taken' && attempt < MAX_RESTORE_ATTEMPTS;
   const retried = files.filter((_, at) => isRetried(at));
@@ -136,7 +152,7 @@ export async function restoreFromOwnBin(job: BinJob, files: HeldFile[]): Promise
   const restored = await emptyBatches(job, files, (address, step) => moveOut(job, address, step));
   if (restored.length === 0) return restored;
   await recordRestored(job, restored);
-  await job.storage.announceChanges(restored.flatMap((file) => [file.path, locationOf(file)]));
+  await job.announce(restored.flatMap((file) => [file.path, locationOf(file)]));
   return restored;
 }
 
@@ -152,6 +168,6 @@ export async function purgeFromOwnBin(job: BinJob, files: HeldFile[]): Promise<H
   );
   if (purged.length === 0) return purged;
   await job.record((tx) => removeHeld(tx, purged));
-  await job.storage.announceChanges(purged.map(locationOf));
+  await job.announce(purged.map(locationOf));
   return purged;
 }

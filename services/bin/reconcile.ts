@@ -10,7 +10,7 @@ import {
   type KnownBatch,
 } from '../../database/bin';
 import { addKeeps } from '../../database/keeps';
-import type { BatchAddress, BatchSummary } from '../../device/storage/moving';
+import type { BatchAddress } from '../../device/storage/moving';
 import type { HeldFile } from '../../domain/bin/items';
 import { MAX_RESTORE_ATTEMPTS, recoveredPath, restorePath } from '../../domain/bin/names';
 import { readRecord } from '../../domain/bin/record';
@@ -21,8 +21,8 @@ import type { BinJob } from './job';
 
 const originalPathsOf = (files: HeldFile[]) => files.map(({ originalPath }) => originalPath);
 
-/** A restore that was cut off can leave the empty file with which it had reserved its name. */
-async function clearReservedName(
+/** A restore that was cut off can leave the empty files with which it had reserved names. */
+async function clearReservedNames(
   job: BinJob,
   volume: string,
   stillHeld: HeldFile[],
@@ -46,47 +46,58 @@ async function clearReservedName(
 async function forgetDeparted(job: BinJob, departed: HeldFile[]) {
   if (departed.length === 0) return;
   const back = (await job.refreshIndex(originalPathsOf(departed))).map(({ path }) => path);
-  await job.storage.announceChanges(back);
+  await job.announce(back);
   await job.context.database.write(async (tx) => {
     await addKeeps(tx, back, 'restored');
     await removeHeld(tx, departed);
   });
 }
 
-async function reconcileBatch(
+/**
+ * Reads one batch and makes the database agree with it. Unless its record vouches for every file,
+ * it stays until the owner decides. False if it could not be read.
+ */
+export async function reconcileBatch(
   job: BinJob,
   address: BatchAddress,
-  { restoringSince }: BatchSummary,
-  known?: KnownBatch,
+  known: KnownBatch | undefined,
+  restoringSince: number | null = null,
 ) {
   const { database, device } = job.context;
   const { volume } = address;
   const contents = await job.storage.readBatch(address);
+  if (!contents || (await job.lostReach())(volume)) return false;
+
   const { terms, paths } = readRecord(contents.record);
+  const listed = known ? await selectHeld(database.read, inBatches([known])) : [];
+  const listedAs = new Map(listed.map((file) => [file.heldAs, file]));
   const onDisk = contents.files.map(({ path, sizeBytes, modifiedAt }): HeldFile => {
     const heldAs = nameOf(path);
-    const from = paths.get(heldAs);
-    return {
-      ...address,
-      heldAs,
-      sizeBytes,
-      modifiedAt,
-      originalPath: from ? `${volume}/${from}` : recoveredPath(volume, heldAs),
-    };
+    const recorded = paths.get(heldAs);
+    const originalPath =
+      listedAs.get(heldAs)?.originalPath ??
+      (recorded ? `${volume}/${recorded}` : recoveredPath(volume, heldAs));
+    return { ...address, heldAs, sizeBytes, modifiedAt, originalPath };
   });
-  if (restoringSince !== null) await clearReservedName(job, volume, onDisk, restoringSince);
+  if (restoringSince !== null) await clearReservedNames(job, volume, onDisk, restoringSince);
 
-  const listed = known ? await selectHeld(database.read, inBatches([known])) : [];
-  const arrived = differenceBy(onDisk, listed, ({ heldAs }) => heldAs);
-  if (arrived.length > 0) {
+  // Times prove nothing here: an SD card's can shift with the time zone.
+  const arrived = onDisk.filter((file) => file.sizeBytes !== listedAs.get(file.heldAs)?.sizeBytes);
+  const isVouchedFor =
+    terms !== null &&
+    terms.deletedAt === (known ?? terms).deletedAt &&
+    onDisk.every(({ heldAs }) => paths.has(heldAs)) &&
+    !arrived.some(({ heldAs }) => listedAs.has(heldAs));
+
+  if (arrived.length > 0 || (known && !isVouchedFor)) {
     await job.refreshIndex(originalPathsOf(arrived));
-    await job.storage.announceChanges(originalPathsOf(arrived));
+    await job.announce(originalPathsOf(arrived));
     await database.write(async (tx) => {
       const batchId =
         known?.id ??
         (await addBatch(tx, address, terms ?? openTerms('indefinite', device.clock.now())));
       await addHeld(tx, batchId, arrived);
-      if (arrived.some(({ heldAs }) => !paths.has(heldAs))) await holdIndefinitely(tx, address);
+      if (!isVouchedFor) await holdIndefinitely(tx, address);
     });
   }
   await forgetDeparted(
@@ -94,28 +105,41 @@ async function reconcileBatch(
     differenceBy(listed, onDisk, ({ heldAs }) => heldAs),
   );
   await job.storage.tidyBatch(address);
+  return true;
 }
 
-/** Makes the database agree with each mounted volume's bin, which is the truth. */
-export async function reconcileOwnBin(job: BinJob) {
+/**
+ * Makes the database agree with each mounted volume's bin, which is the truth. A batch with the
+ * expected number of files is read only if it is among the `doubted`.
+ */
+export async function reconcileOwnBin(job: BinJob, doubted = new Set<string | null>()) {
   if (job.access !== 'all') return;
-  const { read } = job.context.database;
-  const everyKnown = await knownBatches(read);
+  const { database } = job.context;
+  const everyKnown = (await knownBatches(database.read)).filter(({ batch }) => batch !== null);
+  const heldIn = (batches: KnownBatch[]) => selectHeld(database.read, inBatches(batches));
 
   for (const { root: volume } of job.volumes) {
     const summaries = await job.storage.listBatches(volume);
     if (!summaries || (await job.lostReach())(volume)) continue;
     const unmatched = new Map(
-      everyKnown
-        .filter((known) => known.volume === volume && known.batch !== null)
-        .map((known) => [known.batch, known]),
+      everyKnown.filter((known) => known.volume === volume).map((known) => [known.batch, known]),
     );
-    for (const summary of summaries) {
-      const known = unmatched.get(summary.id);
-      unmatched.delete(summary.id);
-      if (known?.fileCount === summary.fileCount && summary.restoringSince === null) continue;
-      await reconcileBatch(job, { volume, batch: summary.id }, summary, known);
+    for (const { id: batch, fileCount, restoringSince } of summaries) {
+      const known = unmatched.get(batch);
+      unmatched.delete(batch);
+      if (known?.fileCount === fileCount && restoringSince === null && !doubted.has(batch))
+        continue;
+      await reconcileBatch(job, { volume, batch }, known, restoringSince);
     }
-    await forgetDeparted(job, await selectHeld(read, inBatches([...unmatched.values()])));
+    if (unmatched.size > 0) await forgetDeparted(job, await heldIn([...unmatched.values()]));
+
+    // A card that has come back under another path must not be listed twice.
+    const here = new Set<string | null>(summaries.map(({ id }) => id));
+    const moved = everyKnown.filter(
+      (known) => here.has(known.batch) && !job.isMounted(known.volume),
+    );
+    if (moved.length === 0) continue;
+    const listedTwice = await heldIn(moved);
+    await database.write((tx) => removeHeld(tx, listedTwice));
   }
 }

@@ -2,9 +2,7 @@ import { Mutex } from 'async-mutex';
 import type { Failure } from '../../domain/fault';
 import type { ServiceContext } from '../context';
 import type { BinProgress } from '../events';
-import { followAndroidBin } from './androidBin';
 import { BinJob } from './job';
-import { reconcileOwnBin } from './reconcile';
 
 export interface Outcome<Done> {
   done: Done[];
@@ -15,13 +13,14 @@ export interface Outcome<Done> {
 
 export type BinRunner = ReturnType<typeof createBinRunner>;
 
-export async function reconcile(job: BinJob) {
-  await reconcileOwnBin(job);
-  await followAndroidBin(job);
-}
-
-/** Runs one job at a time, so that the screens and the background job never move the same file. */
-export function createBinRunner(context: ServiceContext) {
+/**
+ * Runs one job at a time, so that the screens and the background job never move the same file.
+ * `recover` follows a job that threw.
+ */
+export function createBinRunner(
+  context: ServiceContext,
+  recover: (job: BinJob) => Promise<unknown>,
+) {
   const { events } = context;
   const turn = new Mutex();
   let stopAsked = false;
@@ -42,7 +41,7 @@ export function createBinRunner(context: ServiceContext) {
           return { done, failed: job.failures, stopped: job.stopped };
         } catch (error) {
           // Whatever did move must show in the bin now, not only after the next launch.
-          await reconcile(job).catch(() => {});
+          await recover(job).catch(() => {});
           throw error;
         } finally {
           events.emit('binProgress', null);

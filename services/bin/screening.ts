@@ -10,7 +10,8 @@ export type Deletable = FileEntry & DeleteRequest;
 
 /** Turns away what may never be deleted, before anything is asked or touched. */
 export function screenRequests(requests: DeleteRequest[], volumes: Volume[]) {
-  const requested = new Set(requests.map(({ path }) => path));
+  // Shared storage ignores letter case, so two spellings may be one file.
+  const requested = new Set(requests.map(({ path }) => path.toLowerCase()));
   const deletable: Deletable[] = [];
   const refused: Failure[] = [];
 
@@ -18,7 +19,7 @@ export function screenRequests(requests: DeleteRequest[], volumes: Volume[]) {
     if (!volume) return 'unavailable';
     if (!isConfined(relativeTo(path, volume))) return 'outside';
     if (place.area === 'appPrivate') return 'otherMount';
-    return survivor && requested.has(survivor.path) ? 'survivorGone' : null;
+    return survivor && requested.has(survivor.path.toLowerCase()) ? 'survivorGone' : null;
   };
 
   for (const request of uniqBy(requests, ({ path }) => path)) {

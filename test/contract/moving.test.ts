@@ -87,12 +87,11 @@ describe.each([
     expect(phone.exists(file.path)).toBe(false);
   });
 
-  test('gives up the reserve once', async () => {
+  test('gives up the reserve a slice at a time, and never shrinks it by filling', async () => {
     const folder = await storage.getPrivateFolder();
+    const release = () => storage.releaseReserve(folder, 600);
     await storage.fillReserve(folder, 1000);
-    expect([await storage.releaseReserve(folder), await storage.releaseReserve(folder)]).toEqual([
-      true,
-      false,
-    ]);
+    await storage.fillReserve(folder, 10);
+    expect([await release(), await release(), await release()]).toEqual([true, true, false]);
   });
 });

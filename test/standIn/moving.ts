@@ -105,10 +105,10 @@ export function memoryMoving(phone: MemoryPhone): FileMoving {
         modifiedAt,
       })),
     }),
-    fillReserve: async (_, bytes) => reserve(bytes),
-    async releaseReserve() {
+    fillReserve: async (_, bytes) => reserve(Math.max(reservedBytes, bytes)),
+    async releaseReserve(_, bytes) {
       const hadOne = reservedBytes > 0;
-      reserve(0);
+      reserve(Math.max(0, reservedBytes - bytes));
       return hadOne;
     },
   };

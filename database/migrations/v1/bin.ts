@@ -9,6 +9,7 @@ CREATE TABLE bin_batches (
   stay_ms INTEGER,
   boot_id TEXT,
   uptime_ms INTEGER,
+  seen_at INTEGER,
   UNIQUE (volume, folder)
 );
 
