@@ -5,7 +5,7 @@ import { native } from './nativeModule';
 const UNKNOWN: MediaDetails = { width: null, height: null, durationMs: null };
 const FIRST_SIDEWAYS_EXIF_ORIENTATION = 5;
 
-/** A fast scroll asks about every video that it passes, and each takes a thread and a media extractor. */
+/** A list asks about all its videos at once, and each takes a thread and a media extractor. */
 const readers = new Semaphore(3);
 
 const known = (value: number | null) => (value !== null && value > 0 ? value : null);

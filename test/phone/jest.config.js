@@ -14,7 +14,7 @@ module.exports = {
   testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
   globalSetup: '<rootDir>/test/support/buildEngineFirst.ts',
-  setupFiles: ['<rootDir>/test/phone/nativeModules.ts'],
+  setupFiles: ['<rootDir>/test/phone/likeHermes.ts', '<rootDir>/test/phone/nativeModules.ts'],
   resolver: 'react-native-worklets/jest/resolver',
   transform: { [SCRIPTS]: forAndroid, '\\.mjs$': forAndroid },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -36,7 +36,7 @@ export const workManager = standIn('ExpoBackgroundTask', [
 ]);
 export const taskManager = standIn(
   'ExpoTaskManager',
-  ['isTaskRegisteredAsync', 'notifyTaskFinishedAsync'],
+  ['addListener', 'isTaskRegisteredAsync', 'notifyTaskFinishedAsync'],
   { EVENT_NAME: 'TaskManager.executeTask' },
 );
 export const alerts = standIn('ExpoNotificationScheduler', ['scheduleNotificationAsync']);
@@ -53,3 +53,4 @@ export const alertPermission = standIn('ExpoNotificationPermissionsModule', [
 ]);
 export const pushTokens = standIn('ExpoPushTokenManager', ['getDevicePushTokenAsync']);
 standIn('ExpoNotificationChannelGroupManager', []);
+export const keystore = standIn('ExpoSecureStore', ['getValueWithKeyAsync']);
