@@ -44,7 +44,8 @@ export function CardList<Item>({
 }
 
 const useStyles = themedStyles(({ space }) => ({
-  content: { paddingBottom: space.xl },
+  // Room for the last row to scroll clear of a snackbar.
+  content: { paddingBottom: 3 * space.xl },
   header: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.xxs },
   item: { gap: space.xs, paddingHorizontal: space.gutter, paddingVertical: space.xxs },
 }));

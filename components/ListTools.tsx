@@ -4,7 +4,7 @@ import { Row } from './Row';
 
 type Props = { children: ReactNode };
 
-/** The line of text buttons just above a list. Their tall targets already give it air. */
+/** A line of headings and text buttons above rows. Its height already gives it air. */
 export function ListTools({ children }: Props) {
   return (
     <Row spread wrap style={useStyles().line}>
@@ -13,6 +13,6 @@ export function ListTools({ children }: Props) {
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
-  line: { marginTop: -space.xs, marginBottom: -space.xxs },
+const useStyles = themedStyles(({ space, touch }) => ({
+  line: { minHeight: touch, marginTop: -space.xs, marginBottom: -space.xxs },
 }));

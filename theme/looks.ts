@@ -17,7 +17,7 @@ export const CATEGORY_TONES: Record<Category, Tone> = {
   audio: 'purple',
   document: 'teal',
   download: 'amber',
-  appData: 'blue',
+  appData: 'olive',
   other: 'orange',
 };
 

@@ -12,6 +12,7 @@ const lightColours = {
   pink: '#B0206A',
   purple: '#6B3FC0',
   teal: '#0B6C7C',
+  olive: '#4D6B0F',
   /** For graphics only: it is too faint for text. */
   grey: '#6B7280',
   /** Text on a filled accent. */
@@ -36,6 +37,7 @@ const darkColours: Record<Tone, string> = {
   pink: '#F58BC0',
   purple: '#B79BFA',
   teal: '#4FD1DB',
+  olive: '#B5D96A',
   grey: '#9CA3AF',
   onAccent: '#141416',
   snackbar: '#38383C',

@@ -1,4 +1,5 @@
-import type { FileEntry } from '../../domain/file';
+import { intersectionBy } from 'es-toolkit';
+import type { FileEntry, FileStamp } from '../../domain/file';
 import type { FileFilter, FileSort } from '../../domain/fileFilter';
 import { useBinActions } from '../hooks/useBinActions';
 import { useListSelection } from '../hooks/useListSelection';
@@ -6,7 +7,7 @@ import { useMessages } from '../hooks/useMessages';
 import { usePagedQuery } from '../hooks/usePagedQuery';
 import { useServices } from '../hooks/useServices';
 
-const pathOf = ({ path }: FileEntry) => path;
+const pathOf = ({ path }: FileStamp) => path;
 
 export type FileList = ReturnType<typeof useFileList>;
 
@@ -26,7 +27,7 @@ export function useFileList(filter: FileFilter, sort: FileSort) {
     [filter, sort],
     ['files', 'keeps'],
   );
-  const selection = useListSelection(
+  const selection = useListSelection<FileEntry>(
     pathOf,
     (items) => files.among(items.map(pathOf), filter),
     query.summary,
@@ -35,6 +36,10 @@ export function useFileList(filter: FileFilter, sort: FileSort) {
     query,
     selection,
     selectAll: () => attempt(async () => selection.replace(await files.all(filter))),
-    deleteSelected: () => selection.actOnShown(deleteFiles),
+    deleteSelected: () =>
+      selection.actOnShown(async (shown) => {
+        const outcome = await deleteFiles(shown);
+        selection.remove(intersectionBy(shown, outcome?.done ?? [], pathOf));
+      }),
   };
 }

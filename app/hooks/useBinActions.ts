@@ -87,6 +87,7 @@ export function useBinActions() {
             `${countText(done.length - erased.length, 'item')} deleted. Undo is available for 8 seconds.`,
           );
         }
+        if (done.length === 0 && outcome.stopped) say({ title: 'Nothing was deleted' });
         if (erased.length > 0) say({ title: `${sizeText(tallyOf(erased).bytes)} freed` });
         reportFailures(outcome, 'deleted', 'Nothing else was touched.');
         return outcome;

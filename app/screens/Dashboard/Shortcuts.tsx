@@ -102,6 +102,6 @@ export function Shortcuts() {
 const useStyles = themedStyles(({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
   wide: { width: '100%' },
-  half: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  half: { flexGrow: 1, minWidth: '48.5%', maxWidth: '100%' },
   tile: { padding: space.sm, paddingRight: space.xs },
 }));

@@ -66,7 +66,7 @@ export function UsageBreakdown({ shares, freeBytes, volume }: Props) {
           ))}
         <View style={{ flexGrow: freeBytes, backgroundColor: colours.track }} />
       </View>
-      <Row wrap gap="md">
+      <Row wrap style={styles.legend}>
         {shares.map((share) => (
           <Tappable
             key={share.of}
@@ -98,7 +98,8 @@ const useStyles = themedStyles(({ radius, space }) => ({
     overflow: 'hidden',
   },
   segment: { minWidth: 2 },
-  entry: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  legend: { columnGap: 0, marginHorizontal: -space.xs },
+  entry: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', paddingHorizontal: space.xs },
   name: { flexShrink: 1 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
 }));

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { CardList } from '../../../components/CardList';
+import { ListTools } from '../../../components/ListTools';
 import { Notice } from '../../../components/Notice';
 import { Placeholder } from '../../../components/Placeholder';
-import { Row } from '../../../components/Row';
-import { SectionTitle } from '../../../components/SectionTitle';
 import { Text } from '../../../components/Text';
 import { locationOf, type BinItem } from '../../../domain/bin/items';
 import { MIN_UNATTENDED_DAYS } from '../../../domain/bin/terms';
@@ -102,8 +101,10 @@ export function RecycleBinScreen({ navigation }: ScreenProps<'RecycleBin'>) {
         renderItem={(item, index) => (
           <>
             {dayOf(item) !== dayOf(items[index - 1]) && (
-              <Row spread wrap>
-                <SectionTitle>{dayOf(item) ?? ''}</SectionTitle>
+              <ListTools>
+                <Text role="heading" variant="subheading">
+                  {dayOf(item)}
+                </Text>
                 {index === 0 && (
                   <SelectAll
                     allSelected={selection.tally.count === summary?.shown.count}
@@ -111,7 +112,7 @@ export function RecycleBinScreen({ navigation }: ScreenProps<'RecycleBin'>) {
                     onClear={selection.clear}
                   />
                 )}
-              </Row>
+              </ListTools>
             )}
             <BinRow
               item={item}
