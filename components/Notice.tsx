@@ -16,7 +16,10 @@ export function Notice({ text, icon = 'information-outline', tone = 'blue', acti
   const styles = useStyles();
   const backgroundColor = tint(useTheme().colours[tone]);
   return (
-    <View role={tone === 'red' ? 'alert' : undefined} style={[styles.box, { backgroundColor }]}>
+    <View
+      {...(tone === 'red' && { role: 'alert', 'aria-live': 'polite' })}
+      style={[styles.box, { backgroundColor }]}
+    >
       <Row gap="sm" style={styles.message}>
         <Icon name={icon} tone={tone} size={20} />
         <Text>{text}</Text>

@@ -10,6 +10,8 @@ export function Text({ variant = 'body', tone = 'text', centred, style, ...props
   return (
     <NativeText
       {...props}
+      // Android's Text, unlike its View, does not read `aria-live`.
+      accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       style={[TYPE[variant], { color, flexShrink: 1 }, centred && { textAlign: 'center' }, style]}
     />
   );

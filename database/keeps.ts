@@ -1,5 +1,4 @@
 import { and, eq, inArray, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
 import type { Orm } from './database';
 import { filePath } from './files/entries';
 import { files, keeps, type KeepReason } from './schema/files';
@@ -33,14 +32,3 @@ export const listOwnerKeeps = async (orm: Orm) =>
     .from(keeps)
     .where(inArray(keeps.reason, BY_OWNER))
     .orderBy(keeps.path)) as OwnerKeep[];
-
-export async function copyKeeps(from: Orm, to: Orm) {
-  const byReason = groupBy(await from.select().from(keeps), ({ reason }) => reason);
-  for (const [reason, kept] of Object.entries(byReason)) {
-    await addKeeps(
-      to,
-      kept.map(({ path }) => path),
-      reason as KeepReason,
-    );
-  }
-}

@@ -13,10 +13,11 @@ const WORKING_IN_MEMORY =
 
 export async function startServices(context: Omit<ServiceContext, 'database'>) {
   const { device, events } = context;
-  const { database, saved } = await openDatabase(device.openDatabase, () =>
-    releaseReserve(device.storage),
+  const { database, saved } = await openDatabase(
+    device.openDatabase,
+    () => releaseReserve(device.storage),
+    () => events.emit('problem', WORKING_IN_MEMORY),
   );
-  if (!saved) events.emit('problem', WORKING_IN_MEMORY);
 
   const core = createCoreServices({ ...context, database });
   const analysed = { ...core, ...createAnalysisServices(core) };

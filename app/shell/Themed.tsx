@@ -2,7 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import type { Preferences } from '../../domain/preferences';
 import { DARK, LIGHT } from '../../theme/tokens';
@@ -14,6 +14,11 @@ export function Themed({ choice, children }: Props) {
   const system = useColorScheme();
   const theme = (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
   useEffect(() => hideSplash(), []);
+  useEffect(() => {
+    // Android draws the navigation buttons and the text cursor itself. A browser has no such call.
+    if (Platform.OS === 'android')
+      Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
   useEffect(() => void setBackgroundColorAsync(theme.colours.page), [theme]);
   return (
     <ThemeProvider theme={theme}>
