@@ -58,7 +58,7 @@ export function steadyDate(mark: Moment | null, now: Moment): number {
   return elapsed === null ? Math.max(mark.date, now.date) : mark.date + elapsed;
 }
 
-export const hasLeapt = (lastSeenDate: number, now: Moment) => now.date - lastSeenDate > LEAP_MS;
+export const hasLeapt = (lastSeenDate: number, date: number) => date - lastSeenDate > LEAP_MS;
 
 /** A date that has gone backwards names no expiry, since putting it right would cut the stay short. */
 const stayFrom = (stayMs: number, { date, bootId, uptimeMs }: Moment, steady: number) => ({

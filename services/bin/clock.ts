@@ -1,5 +1,5 @@
 import { readClockMark } from '../../database/bin';
-import { steadyDate, type Moment } from '../../domain/bin/terms';
+import { hasLeapt, steadyDate, type Moment } from '../../domain/bin/terms';
 import type { ServiceContext } from '../context';
 
 /** Time as expiry sees it. */
@@ -10,5 +10,11 @@ export async function readBinClock({ database, device: { clock } }: ServiceConte
     bootId: clock.bootId(),
     uptimeMs: Math.floor(clock.uptimeMs()),
   };
-  return { now, steady: steadyDate(mark, now) };
+  const steady = steadyDate(mark, now);
+  return {
+    now,
+    steady,
+    /** True from a leap of over a year until the owner has seen the bin. */
+    hasLeapt: () => mark !== null && hasLeapt(mark.date, steady),
+  };
 }

@@ -15,22 +15,28 @@ import { addressOf } from './ownBin';
 import { reconcileBatch } from './reconcile';
 
 const awaitsOwner = ({ hold, seenAt, deletedAt }: KnownBatch, now: Moment) =>
-  hold === 'retention' && hasLeapt(seenAt ?? deletedAt, now);
+  hold === 'retention' && hasLeapt(seenAt ?? deletedAt, now.date);
 
 /** The owner is looking at the bin, so a leap in the date may count from now on. */
 export async function acceptLeaps(job: BinJob) {
-  const { now } = await readBinClock(job.context);
+  const clock = await readBinClock(job.context);
+  const { now, steady } = clock;
   const batches = await knownBatches(job.context.database.read);
   const waiting = batches.filter((batch) => awaitsOwner(batch, now));
-  if (waiting.length > 0) await job.record((tx) => markSeen(tx, waiting, now.date));
+  if (waiting.length === 0 && !clock.hasLeapt()) return;
+  await job.record(async (tx) => {
+    await markSeen(tx, waiting, now.date);
+    await saveClockMark(tx, { ...now, date: steady });
+  });
 }
 
 export async function purgeExpired(job: BinJob) {
   const { read } = job.context.database;
-  const { now, steady } = await readBinClock(job.context);
+  const clock = await readBinClock(job.context);
+  const { now, steady } = clock;
   const batches = await knownBatches(read);
   await job.record(async (tx) => {
-    await saveClockMark(tx, { ...now, date: steady });
+    if (!clock.hasLeapt()) await saveClockMark(tx, { ...now, date: steady });
     for (const batch of batches) {
       const stay = recountedStay(batch, now, steady);
       if (stay) await amendTerms(tx, inBatches([batch]), stay);

@@ -88,7 +88,16 @@ export function createBinService(context: ServiceContext) {
     purge: (files: HeldFile[]) => settle('purge', { files, heldBy: 'bin' }, purgeHeld),
     stop: runner.stop,
 
-    purgeExpired: (signal?: AbortSignal) => runner.run(null, purgeExpired, signal),
+    purgeExpired: (signal?: AbortSignal) =>
+      runner.run(
+        null,
+        async (job) => {
+          const purged = await purgeExpired(job);
+          offers.drop(purged);
+          return purged;
+        },
+        signal,
+      ),
 
     /** The owner has opened the bin. */
     async visit() {
