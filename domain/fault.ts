@@ -3,6 +3,7 @@ export const FAULT_TEXT = {
   changed: 'It has changed since the last scan, so it was left alone.',
   missing: 'It is no longer there. Something else moved or deleted it.',
   readOnly: 'Its folder is read-only.',
+  forbidden: 'The system does not allow it to be moved.',
   noSpace: 'There is no space left on its storage.',
   otherMount: 'Android keeps this folder apart, so its files cannot move to the bin.',
   blocked: 'A file now has the name of the folder that it came from.',

@@ -1,4 +1,4 @@
-import { folderOf, nameOf } from '../paths';
+import { folderOf, nameOf, relativeTo } from '../paths';
 
 export const BIN_FOLDER = '.unstow';
 
@@ -23,10 +23,17 @@ function fitName(name: string, suffix: string): string {
   return stem + ending;
 }
 
+/** A phone can have names with these characters from before Android 11, which refuses to make new ones. */
+const plainly = (path: string) => path.replace(/["*:<>?\\|\0-\x1f\x7f]/g, '_');
+
+/** Where a file returns to when Android forbids its own path. */
+export const permittedPath = (path: string, volume: string) =>
+  `${volume}/${plainly(relativeTo(path, volume))}`;
+
 /** Keeps the file's own name, so that it can be told and opened even without its record. */
 export const heldNameFor = (path: string, number: number) =>
   // An SD card drops dots from the end of a name, which would then no longer match its record.
-  fitName(`${number}-${nameOf(path)}`, '').replace(/[. ]+$/, '');
+  fitName(`${number}-${plainly(nameOf(path))}`, '').replace(/[. ]+$/, '');
 
 export const recoveredPath = (volume: string, heldName: string) =>
   `${volume}/${RECOVERED_FOLDER}/${heldName.replace(/^\d+-(?!\.{0,2}$)/, '')}`;

@@ -3,7 +3,12 @@ import { addBatch, addHeld, groupByBatch, removeHeld } from '../../database/bin'
 import { forgetFiles } from '../../database/files/edits';
 import type { BatchAddress, Faults } from '../../device/storage/moving';
 import { locationOf, type HeldFile } from '../../domain/bin/items';
-import { heldNameFor, MAX_RESTORE_ATTEMPTS, restorePath } from '../../domain/bin/names';
+import {
+  heldNameFor,
+  MAX_RESTORE_ATTEMPTS,
+  permittedPath,
+  restorePath,
+} from '../../domain/bin/names';
 import { writeRecord } from '../../domain/bin/record';
 import type { Terms } from '../../domain/bin/terms';
 import { relativeTo } from '../../domain/paths';
@@ -107,28 +112,32 @@ export async function moveToOwnBin(
   return held.flat();
 }
 
-async function moveOut(
-  job: BinJob,
-  address: BatchAddress,
-  files: HeldFile[],
-  attempt = 0,
-): Promise<RestoredFile[]> {
-  const targets = files.map((file) => ({ ...file, path: restorePath(file.originalPath, attempt) }));
-  const faults = await drawingOnReserve(job, address.volume, targets, (some) =>
-    job.storage.restore(
-      address,
-      some.map(({ heldAs, path }) => ({ heldName: heldAs, path })),
-    ),
-  );
-  const isRetried = (at: number) => faults[at] === 'taken' && attempt < MAX_RESTORE_ATTEMPTS;
-  const retried = files.filter((_, at) => isRetried(at));
-  const restored = job.sift(
-    targets.filter((_, at) => !isRetried(at)),
-    faults.filter((_, at) => !isRetried(at)),
-  );
-  return retried.length > 0
-    ? [...restored, ...(await moveOut(job, address, retried, attempt + 1))]
-    : restored;
+async function moveOut(job: BinJob, address: BatchAddress, files: HeldFile[]) {
+  const restored: RestoredFile[] = [];
+  let tries = files.map((file) => ({ file, home: file.originalPath, attempt: 0 }));
+  while (tries.length > 0) {
+    const faults = await drawingOnReserve(job, address.volume, tries, (some) =>
+      job.storage.restore(
+        address,
+        some.map(({ file, home, attempt }) => ({
+          heldName: file.heldAs,
+          path: restorePath(home, attempt),
+        })),
+      ),
+    );
+    tries = tries.flatMap(({ file, home, attempt }, at) => {
+      const fault = faults[at];
+      if (fault === 'taken' && attempt < MAX_RESTORE_ATTEMPTS)
+        return { file, home, attempt: attempt + 1 };
+      const nextHome = fault === 'forbidden' ? permittedPath(home, address.volume) : home;
+      if (nextHome !== home) return { file, home: nextHome, attempt: 0 };
+
+      if (fault) job.failures.push({ path: file.originalPath, fault });
+      else restored.push({ ...file, path: restorePath(home, attempt) });
+      return [];
+    });
+  }
+  return restored;
 }
 
 /** Runs `act` over each batch's files in steps, and tidies the batch afterwards. */

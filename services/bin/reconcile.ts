@@ -1,4 +1,4 @@
-import { differenceBy } from 'es-toolkit';
+import { differenceBy, uniq } from 'es-toolkit';
 import {
   addBatch,
   addHeld,
@@ -12,7 +12,12 @@ import {
 import { addKeeps } from '../../database/keeps';
 import type { BatchAddress } from '../../device/storage/moving';
 import type { HeldFile } from '../../domain/bin/items';
-import { MAX_RESTORE_ATTEMPTS, recoveredPath, restorePath } from '../../domain/bin/names';
+import {
+  MAX_RESTORE_ATTEMPTS,
+  permittedPath,
+  recoveredPath,
+  restorePath,
+} from '../../domain/bin/names';
 import { readRecord } from '../../domain/bin/record';
 import { openTerms } from '../../domain/bin/terms';
 import { nameOf } from '../../domain/paths';
@@ -28,7 +33,9 @@ async function clearReservedNames(
   stillHeld: HeldFile[],
   since: number,
 ) {
-  let paths = originalPathsOf(stillHeld);
+  let paths = uniq(
+    originalPathsOf(stillHeld).flatMap((path) => [path, permittedPath(path, volume)]),
+  );
   for (let attempt = 0; paths.length > 0 && attempt <= MAX_RESTORE_ATTEMPTS; attempt++) {
     const found = await job.storage.statFiles(paths.map((path) => restorePath(path, attempt)));
     const reserved = found

@@ -107,6 +107,18 @@ describe.each(['a launch', 'the next restore'])('after a restore was cut off, %s
   });
 });
 
+test('a name that Android no longer permits still goes to the bin, and returns plainly', async () => {
+  const { storage } = phone.device;
+  // Android's storage answers EPERM to a new path with such a character.
+  for (const [method, target] of [['moveToTrash', 'heldName'], ['restore', 'path']]) {
+    const move = storage[method];
+    storage[method] = async (address, [file]) => /[:?]/.test(file[target]) ? ['forbidden'] : move(address, [file]);
+  }
+  const { app } = await launchAndDelete(phone, 'Live: 1999/What?.mp3');
+  expect(pathsOf((await restoreAll(app)).done)).toEqual([phone.at('Live_ 1999/What_.mp3')]);
+  expect(phone.read('Live_ 1999/What_.mp3')).toBe('Live: 1999/What?.mp3');
+});
+
 test('a held file that another app renamed comes back into view', async () => {
   const { app } = await launchAndDelete(phone, 'a.jpg');
   const location = locationOf((await app.bin.items())[0]);
