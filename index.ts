@@ -11,5 +11,10 @@ void preventAutoHideAsync();
 
 const device = createPhoneDevice();
 
-defineBackgroundJob(async () => (await runtimeOf(device)).services.background.run());
+defineBackgroundJob(async () => {
+  const { services } = await runtimeOf(device);
+  // With no screen, Android ends the runtime as soon as the job returns.
+  await services.housekept;
+  await services.background.run();
+});
 registerRootComponent(() => createElement(Root, { device }));

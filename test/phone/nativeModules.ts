@@ -23,6 +23,9 @@ export const android = standIn(
   'DeviceStorage',
   Array.from(definition.matchAll(/Function\("(\w+)"/g), ([, name]) => name),
 );
+for (const [, name] of definition.matchAll(/AsyncFunction\("(\w+)"/g)) {
+  android[name].mockResolvedValue(null);
+}
 
 export const launcher = standIn('ExpoIntentLauncher', ['startActivity', 'getApplicationIcon']);
 export const biometricPrompt = standIn('ExpoLocalAuthentication', [
