@@ -1,9 +1,11 @@
+import { readClockMark } from '../../database/bin';
 import {
   dropAllSnapshots,
   dropSnapshotsBefore,
   listSnapshots,
   saveSnapshot,
 } from '../../database/snapshots';
+import { hasLeapt } from '../../domain/bin/terms';
 import { dayOf, SNAPSHOT_DAYS } from '../../domain/timeline';
 import { readBinClock } from '../bin/clock';
 import type { ServiceContext } from '../context';
@@ -21,10 +23,12 @@ export function createTimelineService(context: ServiceContext) {
       if (!internal) return;
       const { usedBytes, totalBytes } = await device.storage.getDiskStats(internal.root);
       // History ages by the bin's clock, so that a wrongly set date does not wipe it.
-      const { now, steady, hasLeapt } = await readBinClock(context);
-      const oldestKept = (await hasLeapt())
-        ? null
-        : dayOf(Math.min(now.date, steady), SNAPSHOT_DAYS);
+      const { now, steady } = await readBinClock(context);
+      const lastSeen = await readClockMark(database.read);
+      const oldestKept =
+        lastSeen && hasLeapt(lastSeen.date, now)
+          ? null
+          : dayOf(Math.min(now.date, steady), SNAPSHOT_DAYS);
       await database.write(async (tx) => {
         await saveSnapshot(tx, { day: dayOf(now.date), usedBytes, totalBytes });
         if (oldestKept) await dropSnapshotsBefore(tx, oldestKept);
