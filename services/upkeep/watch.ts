@@ -89,7 +89,9 @@ export function createWatchService(
         const before = await findWatched(tx, path);
         const reading = bytes === null ? before : { lastBytes: bytes, measuredAt: clock.now() };
         if (!reading)
-          throw new Problem('That folder cannot be read. It may have been moved or deleted.');
+          throw new Problem(
+            'That folder cannot be read. Check storage access, and that it is still there.',
+          );
         await saveWatched(tx, {
           ...reading,
           path,

@@ -79,6 +79,16 @@ test('a restart together with a later date does not shorten the block', async ()
   expect((await (await openScreens(phone)).status()).blockLeftMs).toBe(18 * SECOND_MS);
 });
 
+test('an unlock that ends after the owner has left does not leave it open', async () => {
+  const { phone, lock } = await lockedPhone();
+  const unlocking = lock.unlock(PIN);
+  phone.happenings.emit('foreground', false);
+  await unlocking;
+  phone.passDays(1);
+  phone.happenings.emit('foreground', true);
+  expect(lock.gate.state()).toBe('locked');
+});
+
 test('tries made at once are each counted', async () => {
   const { lock } = await lockedPhone();
   const tries = [WRONG, WRONG, WRONG, WRONG, WRONG, PIN].map(lock.unlock);

@@ -39,21 +39,25 @@ export function LockScreen() {
             Unstow is locked
           </Text>
           <PinCheck prompt="Enter your PIN" submitLabel="Unlock" onSubmit={lock.unlock} />
-          {status?.biometric && status.biometricsEnrolled && status.blockLeftMs === 0 && (
-            <TextButton
-              icon="fingerprint"
-              label="Use fingerprint or face"
-              onPress={lock.unlockWithBiometrics}
-            />
-          )}
+          <View style={styles.alternative}>
+            {status?.biometric && status.biometricsEnrolled && status.blockLeftMs === 0 && (
+              <TextButton
+                icon="fingerprint"
+                label="Use fingerprint or face"
+                onPress={lock.unlockWithBiometrics}
+              />
+            )}
+          </View>
         </View>
       </ScrollPage>
     </SafeAreaView>
   );
 }
 
-const useStyles = themedStyles(({ space }) => ({
+const useStyles = themedStyles(({ space, touch }) => ({
   page: { flex: 1 },
+  // Its room is kept while it is away, so that the keys stay where they are.
+  alternative: { minHeight: touch, maxWidth: '100%' },
   column: {
     flexGrow: 1,
     alignItems: 'center',

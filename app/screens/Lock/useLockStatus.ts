@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
-import { SECOND_MS } from '../../../domain/units';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 
-/** While input is blocked, it asks the clock again at each whole second that is left. */
+const TICK_MS = 500;
+
+/** While input is blocked it keeps asking, since the wait is the clock's to end and not a timer's. */
 export function useLockStatus() {
   const query = useLiveQuery(({ lock }) => lock.status(), null, ['lock', 'device']);
   const { data, retry } = query;
+  const blocked = Boolean(data?.blockLeftMs);
   useEffect(() => {
-    if (!data?.blockLeftMs) return;
-    const timer = setTimeout(retry, data.blockLeftMs % SECOND_MS || SECOND_MS);
-    return () => clearTimeout(timer);
-  }, [data, retry]);
+    if (!blocked) return;
+    const timer = setInterval(retry, TICK_MS);
+    return () => clearInterval(timer);
+  }, [blocked, retry]);
   return query;
 }

@@ -13,20 +13,20 @@ export function createGate({ clock, screen }: Device) {
   const changes = mitt<{ moved: undefined }>();
   let state: GateState = 'unknown';
   let armed = false;
-  let leftAt = 0;
+  let leftAt: number | null = null;
 
   function moveTo(next: GateState) {
     state = next;
     changes.emit('moved');
   }
 
+  const open = () => moveTo(armed && leftAt !== null ? 'away' : 'open');
+
   function follow(inForeground: boolean) {
-    if (inForeground && state === 'away') {
-      moveTo(clock.uptimeMs() - leftAt >= RELOCK_MS ? 'locked' : 'open');
-    } else if (!inForeground && state === 'open' && armed) {
-      leftAt = clock.uptimeMs();
-      moveTo('away');
-    }
+    const awayMs = leftAt === null ? 0 : clock.uptimeMs() - leftAt;
+    leftAt = inForeground ? null : (leftAt ?? clock.uptimeMs());
+    if (state === 'away' && awayMs >= RELOCK_MS) moveTo('locked');
+    else if (state === 'away' || state === 'open') open();
   }
 
   return {
@@ -40,14 +40,15 @@ export function createGate({ clock, screen }: Device) {
       const stop = screen.onForegroundChange(follow);
       return () => {
         stop();
+        leftAt = null;
         moveTo('unknown');
       };
     },
     setArmed(on: boolean) {
       armed = on;
-      if (!armed) moveTo('open');
+      if (!armed) open();
       else if (state === 'unknown') moveTo('locked');
     },
-    open: () => moveTo('open'),
+    open,
   };
 }
