@@ -55,3 +55,9 @@ export function folderTreeOf(rows: FolderRow[], volumes: Volume[]): FolderTree {
 /** From the top down to the folder itself. */
 export const trailTo = (folder: FolderNode): FolderNode[] =>
   folder.parent ? [...trailTo(folder.parent), folder] : [folder];
+
+/** Goes down through folders that hold nothing but one other, such as Android above Android/media. */
+export function firstFork(folder: FolderNode): FolderNode {
+  const [only, second] = folder.subfolders;
+  return only && !second && folder.ownFiles.count === 0 ? firstFork(only) : folder;
+}

@@ -22,10 +22,13 @@ export interface Size {
   height: number;
 }
 
-export interface Tile<Item = Part | Rest> extends Size {
-  item: Item;
+export interface Point {
   x: number;
   y: number;
+}
+
+export interface Tile<Item = Part | Rest> extends Point, Size {
+  item: Item;
 }
 
 const MAX_TILES = 24;
@@ -81,7 +84,7 @@ export function tilesOf(
   }
 }
 
-export const tileAt = (tiles: Tile[], point: { x: number; y: number }) =>
+export const tileAt = (tiles: Tile[], point: Point) =>
   tiles.find(
     ({ x, y, width, height }) =>
       point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height,

@@ -66,7 +66,7 @@ export function AppRow({ app, now }: Props) {
           <Text variant="caption" tone="muted">
             {lastUse}
           </Text>
-          <Row wrap gap="xxs">
+          <Row wrap gap="sm">
             {sizes.map(([name, bytes]) => (
               <View key={name} style={styles.size}>
                 <Text variant="caption" tone="muted">
@@ -92,5 +92,5 @@ const useStyles = themedStyles(({ space }) => ({
   },
   lines: { flex: 1 },
   name: { flexGrow: 1, flexBasis: 100 },
-  size: { minWidth: '31%', paddingTop: space.xs },
+  size: { minWidth: '27%', paddingTop: space.xs },
 }));

@@ -51,7 +51,7 @@ export function AppsScreen({ navigation, route }: Props) {
       {apps.length > 0 && (
         <>
           <Choices
-            layout="scroll"
+            layout="fill"
             label="Sort apps"
             choices={SORTS}
             value={sort}

@@ -60,6 +60,7 @@ export function ScheduleCard({ config, now, onChoose }: Props) {
       {choosingHour && (
         <Sheet title="Time of day" onClose={() => setChoosingHour(false)}>
           <Choices
+            layout="fill"
             label="Time"
             choices={HOURS}
             value={config.hour}

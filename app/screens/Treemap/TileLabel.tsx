@@ -1,38 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Text } from '../../../components/Text';
 import type { Tile } from '../../../domain/treemap';
 import { sizeText } from '../../../domain/wording';
-import { TYPE } from '../../../theme/type';
 import { titleOf } from './looks';
+import { TILE_PADDING } from './nesting';
 
-type Props = { tile: Tile; onOpen(item: Tile['item']): void; onDescribe(item: Tile['item']): void };
+type Props = ViewProps & { tile: Tile };
 
-export const TILE_PADDING = 6;
-
-const ACTIONS = [{ name: 'activate' }, { name: 'longpress', label: 'Say where it is' }];
-
-/** A tile's words, and its place for the screen reader. Touches go to the map's gestures. */
-export function TileLabel({ tile: { item, x, y, width, height }, onOpen, onDescribe }: Props) {
-  const [title, size] = [titleOf(item), sizeText(item.bytes)];
-  // A tile cannot grow with the text. The list under the map shows the same words at any size.
-  const maxFontSizeMultiplier = (height - 2 * TILE_PADDING) / (2 * TYPE.tag.lineHeight);
-  const line = { numberOfLines: 1, maxFontSizeMultiplier };
+export function TileLabel({ tile: { item, x, y, width, height }, ...view }: Props) {
   return (
-    <View
-      accessible
-      role="button"
-      aria-label={`${title}, ${size}`}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        (nativeEvent.actionName === 'activate' ? onOpen : onDescribe)(item)
-      }
-      style={[styles.label, { left: x, top: y, width, height }]}
-    >
-      <Text variant="tag" {...line}>
-        {title}
+    <View {...view} style={[styles.label, { left: x, top: y, width, height }]}>
+      <Text variant="tag" numberOfLines={1}>
+        {titleOf(item)}
       </Text>
-      <Text variant="caption" {...line}>
-        {size}
+      <Text variant="caption" numberOfLines={1}>
+        {sizeText(item.bytes)}
       </Text>
     </View>
   );

@@ -1,63 +1,112 @@
-import { View } from 'react-native';
+import { omit } from 'es-toolkit';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { Rise } from '../../../components/Rise';
-import { shortSide, tileAt, tilesOf, type Part, type Rest } from '../../../domain/treemap';
-import { readablePath } from '../../../domain/volume';
-import { sizeText } from '../../../domain/wording';
-import { Svg } from 'react-native-svg';
+import { G, Rect, Svg } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { Rise } from '../../../components/Rise';
+import { Text } from '../../../components/Text';
+import {
+  shortSide,
+  tileAt,
+  tilesOf,
+  type Part,
+  type Point,
+  type Rest,
+  type Tile,
+} from '../../../domain/treemap';
+import { sizeText } from '../../../domain/wording';
+import { TYPE } from '../../../theme/type';
 import { useMessages } from '../../hooks/useMessages';
-import { useVolumes } from '../../hooks/useVolumes';
 import { lookOf, titleOf } from './looks';
+import { TILE_PADDING, tilesInside } from './nesting';
 import { TileLabel } from './TileLabel';
-import { TileShape } from './TileShape';
 
 type Props = { parts: Part[]; width: number; onOpen(item: Part | Rest): void };
 
 const HEIGHT = 360;
-const SPOKEN_TILES = 3;
+const SPOKEN_PARTS = 3;
+const ACTIONS = [{ name: 'activate' }];
+
+const described = (item: Part | Rest) => `${titleOf(item)}, ${sizeText(item.bytes)}`;
 
 export function TileMap({ parts, width, onOpen }: Props) {
   const { colours, space, touch } = useTheme();
   const { say } = useMessages();
-  const volumes = useVolumes();
-  const tiles = tilesOf(parts, { width, height: HEIGHT }, { minSide: touch, gap: space.xxs });
-  const largest = parts
-    .slice(0, SPOKEN_TILES)
-    .map((part) => `${titleOf(part)} ${sizeText(part.bytes)}`);
+  const [lineHeight, setLineHeight] = useState(TYPE.tag.lineHeight);
+  const labelHeight = 2 * (lineHeight + TILE_PADDING);
+  const minSide = Math.max(touch, labelHeight);
+  const tiles = tilesOf(parts, { width, height: HEIGHT }, { minSide, gap: space.xxs });
+  const nested = tiles.map((tile) => tilesInside(tile, labelHeight));
+  const hasRoom = (tile: Tile) => shortSide(tile) >= minSide;
 
-  const describe = (item: Part | Rest) =>
-    say({
-      title: `${titleOf(item)} · ${sizeText(item.bytes)}`,
-      detail: item.kind === 'rest' ? undefined : readablePath(item.folder.path, volumes),
-    });
-  const onTile = (act: Props['onOpen']) => (point: { x: number; y: number }) => {
+  function open(point: Point) {
     const tile = tileAt(tiles, point);
-    if (tile) act(tile.item);
-  };
+    if (tile) onOpen(tile.item);
+  }
+
+  function describe(point: Point) {
+    const [outer, inner] = [tileAt(tiles, point), tileAt(nested.flat(), point)];
+    if (outer)
+      say({ title: described(outer.item), detail: inner && `Inside it: ${described(inner.item)}` });
+  }
+
   const gesture = Gesture.Race(
-    Gesture.LongPress().runOnJS(true).onStart(onTile(describe)),
-    Gesture.Tap().runOnJS(true).maxDistance(space.sm).onStart(onTile(onOpen)),
+    Gesture.LongPress().runOnJS(true).onStart(describe),
+    Gesture.Tap().runOnJS(true).maxDistance(space.sm).onStart(open),
   );
 
   return (
     <Rise>
+      {/* A blank line, to learn how tall the owner's text is. */}
+      <Text
+        aria-hidden
+        variant="tag"
+        style={styles.gauge}
+        onLayout={({ nativeEvent }) => setLineHeight(nativeEvent.layout.height)}
+      >
+        {'\u00a0'}
+      </Text>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false}>
-          <View accessible role="img" aria-label={`Treemap. Largest: ${largest.join(', ')}.`}>
+          <View
+            accessible
+            role="img"
+            aria-label={`Treemap. Largest: ${parts.slice(0, SPOKEN_PARTS).map(described).join('; ')}.`}
+          >
             <Svg width={width} height={HEIGHT}>
-              {tiles.map((tile, rank) => (
-                <TileShape key={rank} tile={tile} colour={colours[lookOf(tile.item, rank).tone]} />
+              {tiles.map(({ item, ...box }, rank) => (
+                <G key={rank} fill={colours[lookOf(item, rank).tone]} fillOpacity={0.2}>
+                  <Rect {...box} rx={10} />
+                  {nested[rank]?.map((inner, at) => (
+                    <Rect key={at} {...omit(inner, ['item'])} rx={5} />
+                  ))}
+                </G>
               ))}
             </Svg>
+            {nested
+              .flat()
+              .filter(hasRoom)
+              .map((tile, at) => (
+                <TileLabel key={at} aria-hidden tile={tile} />
+              ))}
           </View>
-          {tiles
-            .filter((tile) => shortSide(tile) >= touch)
-            .map((tile, rank) => (
-              <TileLabel key={rank} tile={tile} onOpen={onOpen} onDescribe={describe} />
-            ))}
+          {/* Touches go to the gestures. These are the stops for a screen reader. */}
+          {tiles.filter(hasRoom).map((tile, rank) => (
+            <TileLabel
+              key={rank}
+              tile={tile}
+              accessible
+              role="button"
+              aria-label={described(tile.item)}
+              accessibilityActions={ACTIONS}
+              onAccessibilityAction={() => onOpen(tile.item)}
+            />
+          ))}
         </View>
       </GestureDetector>
     </Rise>
   );
 }
+
+const styles = StyleSheet.create({ gauge: { position: 'absolute' } });

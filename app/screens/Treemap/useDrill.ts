@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { ALL_STORAGE, type FolderNode } from '../../../domain/folderTree';
+import { ALL_STORAGE, firstFork, type FolderNode } from '../../../domain/folderTree';
 import { partsOf, type Part, type Rest } from '../../../domain/treemap';
 import { useBackToCancel } from '../../hooks/useBackToCancel';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -21,12 +21,16 @@ export function useDrill() {
   const above = skipped > 0 ? folder : folder?.parent;
   useBackToCancel(Boolean(above), () => above && openFolder(above));
 
+  function openRest({ from }: Rest) {
+    if (folder && from > 0) setWanted({ path: folder.path, skipped: skipped + from });
+    else say({ title: 'Too many to draw', detail: 'Each one is in the list under the map.' });
+  }
+
   function open(item: Part | Rest) {
-    if (item.kind === 'rest') {
-      if (folder && item.from > 0) setWanted({ path: folder.path, skipped: skipped + item.from });
-      else say({ title: 'Too many to draw', detail: 'Each one is in the list under the map.' });
-    } else if (item.kind === 'folder' && item.folder.subfolders.length > 0) openFolder(item.folder);
-    else navigation.navigate('Folder', { folder: item.folder.path });
+    if (item.kind === 'rest') return openRest(item);
+    const target = firstFork(item.folder);
+    if (item.kind === 'folder' && target.subfolders.length > 0) openFolder(target);
+    else navigation.navigate('Folder', { folder: target.path });
   }
 
   return { query, folder, skipped, parts: allParts.slice(skipped), open, openFolder };
