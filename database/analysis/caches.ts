@@ -21,6 +21,10 @@ export const joinCached = (table: SQL) => sql`
   CROSS JOIN ${table} ON ${table}.size_bytes = files.size_bytes AND ${table}.path = ${filePath}
     AND ${table}.modified_at = files.modified_at`;
 
+/** Rules out nearly every file that is not among the rows, for far less than looking up its path. */
+export const mayBeAmong = (rows: SQL) =>
+  sql`files.size_bytes + files.modified_at IN (SELECT size_bytes + modified_at FROM ${rows})`;
+
 const STAMP = sql`${filePath} AS path, files.size_bytes, files.modified_at`;
 
 const CAN_JOIN_A_GROUP = sql`files.size_bytes > 0 AND NOT folders.hidden AND files.name NOT GLOB '.*'`;
@@ -39,18 +43,19 @@ export const SAMPLES: Cache = {
   columns: sql`value`,
 };
 
-/** Of those that share their sample too. */
+const withSharedSample = (rows: SQL) => sql`(
+  SELECT size_bytes, sample FROM ${rows} GROUP BY size_bytes, sample HAVING count(*) > 1
+  UNION SELECT size_bytes, sample FROM duplicate_groups
+) CROSS JOIN ${rows} USING (size_bytes, sample)`;
+
+/** Of those that share their sample too, with a file that is still there. */
 export const HASHES: Cache = {
   table: sql`hashes`,
   wanted: sql`
     WITH sampled AS MATERIALIZED (
       SELECT ${STAMP}, sample FROM ${PLACED_FILES} ${joinCached(SAMPLES.table)}
-      WHERE +files.size_bytes IN (
-        SELECT size_bytes FROM samples GROUP BY size_bytes HAVING count(*) > count(DISTINCT sample)
-        UNION ALL SELECT size_bytes FROM duplicate_groups))
-    SELECT * FROM sampled WHERE (size_bytes, sample) IN (
-      SELECT size_bytes, sample FROM sampled GROUP BY size_bytes, sample HAVING count(*) > 1
-      UNION ALL SELECT size_bytes, sample FROM duplicate_groups)`,
+      WHERE ${mayBeAmong(withSharedSample(SAMPLES.table))})
+    SELECT * FROM ${withSharedSample(sql`sampled`)}`,
   columns: sql`value ->> 'identity', value ->> 'hash'`,
 };
 

@@ -5,7 +5,7 @@ import { folderOf, nameOf } from '../../domain/paths';
 import type { Orm } from '../database';
 import { isKept } from '../keeps';
 import { duplicateGroups } from '../schema/analysis';
-import { HASHES, joinCached, PLACED_FILES } from './caches';
+import { HASHES, joinCached, mayBeAmong, PLACED_FILES } from './caches';
 import { selectFindings } from './findings';
 import { outdateGroups } from './state';
 
@@ -19,7 +19,7 @@ export async function regroupDuplicates(tx: Orm) {
     SELECT folder_id, name, files.size_bytes, files.modified_at, hashes.hash, identity
     FROM ${PLACED_FILES} ${joinCached(HASHES.table)}
     LEFT JOIN duplicate_groups ON duplicate_groups.hash = hashes.hash
-    WHERE +files.size_bytes IN (SELECT size_bytes FROM hashes)
+    WHERE ${mayBeAmong(HASHES.table)}
     ORDER BY files.size_bytes DESC, hashes.hash,
       hashes.path IS NOT chosen_path, files.modified_at, length(hashes.path), hashes.path`);
   await tx.run(sql`

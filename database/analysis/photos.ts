@@ -11,7 +11,7 @@ import { filePath } from '../files/entries';
 import { isKept } from '../keeps';
 import { photoGroups } from '../schema/analysis';
 import { eachOf } from '../sql';
-import { joinCached, PHOTO_MEASURES, PLACED_FILES } from './caches';
+import { joinCached, mayBeAmong, PHOTO_MEASURES, PLACED_FILES } from './caches';
 import { IS_ORIGINAL, selectFindings, withFindings } from './findings';
 
 const BLURRY_GROUP_ID = -1;
@@ -29,7 +29,7 @@ const rankPhotos = (tx: Orm) =>
       photo_measures.hash, sharpness, min(twin.position) AS twin_position
     FROM ${PLACED_FILES} ${joinCached(PHOTO_MEASURES.table)}
     LEFT JOIN duplicate_files AS twin ON twin.folder_id = files.folder_id AND twin.name = files.name
-    WHERE +files.size_bytes IN (SELECT size_bytes FROM photo_measures)
+    WHERE ${mayBeAmong(PHOTO_MEASURES.table)}
       AND (sharpness < ${MIN_SHARPNESS} OR (sharpness AND photo_measures.hash NOT IN ${SHAPELESS_HASHES}))
     GROUP BY files.size_bytes, photo_measures.identity
     ORDER BY sharpness DESC, twin_position, files.size_bytes DESC, files.modified_at, photo_measures.path`);

@@ -6,7 +6,7 @@ import type { Cache } from './caches';
 
 export const dropQueue = (tx: Orm) => tx.run(sql`DROP TABLE IF EXISTS temp.unread`);
 
-/** Lines up the files that the cache lacks, in the cache's own order, so that saving only appends. */
+/** Lines up the files that the cache lacks, by size as it stores them, so that a batch touches few pages. */
 export async function queueUnread(tx: Orm, { table, wanted }: Cache): Promise<Tally> {
   await dropQueue(tx);
   await tx.run(sql`
@@ -14,7 +14,7 @@ export async function queueUnread(tx: Orm, { table, wanted }: Cache): Promise<Ta
     WHERE NOT EXISTS (
       SELECT 1 FROM ${table}
       WHERE size_bytes = file.size_bytes AND path = file.path AND modified_at = file.modified_at)
-    ORDER BY size_bytes, path`);
+    ORDER BY size_bytes`);
   const [count, bytes] = await tx.get<[number, number]>(
     sql`SELECT count(*), coalesce(sum(size_bytes), 0) FROM unread`,
   );
@@ -24,9 +24,14 @@ export async function queueUnread(tx: Orm, { table, wanted }: Cache): Promise<Ta
 export async function queued(orm: Orm, offset: number, limit: number): Promise<FileStamp[]> {
   // As JSON, a page crosses from SQLite as one value instead of a row each.
   const [json] = await orm.get<[string]>(sql`
-    SELECT json_group_array(json_object('path', path, 'sizeBytes', size_bytes, 'modifiedAt', modified_at))
+    SELECT json_array(json_group_array(path), json_group_array(size_bytes), json_group_array(modified_at))
     FROM unread WHERE rowid > ${offset} AND rowid <= ${offset + limit}`);
-  return JSON.parse(json);
+  const [paths, sizes, modifiedAts] = JSON.parse(json);
+  return paths.map((path: string, at: number) => ({
+    path,
+    sizeBytes: sizes[at],
+    modifiedAt: modifiedAts[at],
+  }));
 }
 
 /** The readings are those of the queued files from `offset` on. A null one is not saved. */

@@ -1,6 +1,6 @@
 import { MAX_SELECTED_FILES } from '../../domain/limits';
 
-const PAGE_SIZE = 2000;
+const PAGE_SIZE = 500;
 
 /** Reads a list for selecting, a page at a time, so that the screens get a turn in between. */
 export async function allPages<Item>(read: (offset: number, limit: number) => Promise<Item[]>) {

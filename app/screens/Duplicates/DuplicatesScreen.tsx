@@ -28,7 +28,7 @@ const BADGES: Record<
   copy: [],
   kept: [{ label: 'Kept', tone: 'blue' }],
   appData: [],
-  moreSecure: [{ label: 'Backup', tone: 'amber' }],
+  moreSecure: [{ label: 'Safer here', tone: 'amber' }],
 };
 
 export function DuplicatesScreen() {

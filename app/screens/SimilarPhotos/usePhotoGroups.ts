@@ -8,7 +8,8 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useServices } from '../../hooks/useServices';
 import { useAsk } from '../../shell/Questions';
 
-const pathOf = ({ path }: GroupedPhoto) => path;
+/** A photo that becomes a keeper or is kept gets another key, and so leaves the selection. */
+const keyOf = ({ path, spared }: GroupedPhoto) => `${spared} ${path}`;
 
 export function usePhotoGroups(kind: PhotoGroupKind) {
   const { photos } = useServices();
@@ -20,7 +21,7 @@ export function usePhotoGroups(kind: PhotoGroupKind) {
     kind,
     FINDING_TOPICS,
   );
-  const selection = useListSelection(pathOf, () => photos.all(kind), query.summary);
+  const selection = useListSelection(keyOf, () => photos.all(kind), query.summary);
 
   async function deletePhotos(picked: GroupedPhoto[]) {
     const { requests, emptied } = requestsFor(picked, await photos.all('similar'));
