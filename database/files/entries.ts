@@ -1,6 +1,7 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
+import { groupBy, mapValues } from 'es-toolkit';
 import { describeFile, type FileEntry } from '../../domain/file';
-import { folderOf } from '../../domain/paths';
+import { folderOf, nameOf } from '../../domain/paths';
 import type { Orm } from '../database';
 import { files, folders } from '../schema/files';
 import { eachOf, isOneOf } from '../sql';
@@ -33,10 +34,16 @@ export async function selectEntries(
   return rows.map((row) => describeFile(row, row.volume));
 }
 
-/** Naming the folders first keeps the search out of every other folder's rows. */
-export const isAtOneOf = (paths: string[]) => sql`(
-  folder_id IN (SELECT id FROM folders WHERE ${isOneOf(sql`path`, [...new Set(paths.map(folderOf))])})
-  AND (SELECT path FROM folders WHERE id = folder_id) || '/' || name IN (SELECT value FROM ${eachOf(paths)}))`;
+/** One pass over the files' own folders. Without the `+`, SQLite would make a pass for each name. */
+export function isAtOneOf(paths: string[]) {
+  const namesByFolder = mapValues(groupBy(paths, folderOf), (inside) => inside.map(nameOf));
+  return sql`(
+    folder_id IN (SELECT id FROM folders WHERE ${isOneOf(sql`path`, Object.keys(namesByFolder))})
+    AND (+folder_id, +name) IN (
+      SELECT known.id, named.value FROM ${eachOf(namesByFolder)} AS wanted
+      CROSS JOIN folders AS known ON known.path = wanted.key
+      CROSS JOIN json_each(wanted.value) AS named))`;
+}
 
 export const findEntries = (orm: Orm, paths: string[]) =>
   selectEntries(orm, { where: isAtOneOf(paths) });
