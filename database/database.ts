@@ -27,8 +27,8 @@ export async function inTransaction<Result>(
   connection: SqlConnection,
   work: () => Promise<Result>,
 ) {
-  await connection.exec('BEGIN IMMEDIATE');
   try {
+    await connection.exec('BEGIN IMMEDIATE');
     const result = await work();
     await connection.exec('COMMIT');
     return result;

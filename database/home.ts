@@ -27,12 +27,19 @@ async function retrying<Result>(attempt: () => Promise<Result>, makeRoom: () => 
   }
 }
 
+/** Rejects unless the database can at least be read. */
 async function connectTo({ connect }: Surroundings, place: Place) {
   const connection = await connect(place);
-  // Sorting must not need disk space, which is what the owner has run out of.
-  await connection.query('PRAGMA temp_store = MEMORY', []);
-  await connection.query('PRAGMA busy_timeout = 10000', []);
-  return connection;
+  try {
+    // Sorting must not need disk space, which is what the owner has run out of.
+    await connection.query('PRAGMA temp_store = MEMORY', []);
+    await connection.query('PRAGMA busy_timeout = 10000', []);
+    await connection.query('SELECT count(*) FROM sqlite_master', []);
+    return connection;
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
 }
 
 /** Where the database lives: on disk, or in memory for as long as the disk is too full to write to. */

@@ -10,7 +10,7 @@ async function open(file?: string) {
   const endTurn = file ? await takeTurn(`${file}.user`) : undefined;
   if (file) rmSync(`${file}.lock`, { recursive: true, force: true });
   const database = new Database(file);
-  database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = NORMAL');
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
   return { database, endTurn };
 }
 
@@ -43,7 +43,7 @@ export function openNodeSqlite(file?: string): SqlConnection {
       withDatabase((database) => {
         // It never rolls back a killed process's journal, but does recover a write-ahead log.
         // Starting one takes space, so it waits for the first write.
-        if (!hasLog) database.exec('PRAGMA journal_mode = WAL');
+        if (!hasLog) database.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL');
         hasLog = true;
         database.exec(sql);
       }),
