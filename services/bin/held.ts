@@ -18,7 +18,7 @@ function reachable(job: BinJob, files: HeldFile[]) {
 export async function restoreHeld(job: BinJob, files: HeldFile[]) {
   const [own, androids] = reachable(job, files);
   // A card pulled out during an earlier restore may still have names reserved on it.
-  if (own.length > 0) await reconcileOwnBin(job).catch(() => {});
+  if (own.some(({ volume }) => !job.isInternal(volume))) await reconcileOwnBin(job).catch(() => {});
   return [...(await restoreFromOwnBin(job, own)), ...(await restoreFromAndroidBin(job, androids))];
 }
 

@@ -55,6 +55,10 @@ export class BinJob {
     return this.volumes.some(({ root }) => root === volume);
   }
 
+  isInternal(volume: string) {
+    return volume === this.volumes[0]?.root;
+  }
+
   advance(count: number) {
     this.done += count;
     if (this.work && this.done < this.work.total) {

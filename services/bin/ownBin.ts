@@ -39,7 +39,7 @@ async function drawingOnReserve<Item>(
 ): Promise<Faults> {
   const faults = await act(items);
   const cramped = items.filter((_, at) => faults[at] === 'noSpace');
-  const canHelp = cramped.length > 0 && volume === job.volumes[0]?.root;
+  const canHelp = cramped.length > 0 && job.isInternal(volume);
   if (!canHelp || !(await releaseReserve(job.storage))) return faults;
   const retried = await drawingOnReserve(job, volume, cramped, act);
   return faults.flatMap((fault) => (fault === 'noSpace' ? retried.splice(0, 1) : fault));

@@ -90,29 +90,37 @@ test.each([
   expect([await binnedPaths(app), fs.readdirSync(phone.card)]).toEqual([pathsOf(files), []]);
 });
 
-describe.each(['a launch', 'the next restore'])('after a restore was cut off, %s', (next) => {
+describe.each([
+  ['internal', 'a launch'],
+  ['card', 'the next restore'],
+])('after a restore on %s storage was cut off, %s', (volume, next) => {
   test('clears the names that it had reserved, and no empty file of the owner’s', async () => {
-    let { app } = await launchAndDelete(phone, 'a/free.jpg', 'a/taken.jpg');
-    const owners = phone.write('a/taken.jpg', { content: '' });
-    fs.writeFileSync(`${dirname(recordsOn(phone)[0])}/.restoring`, '');
-    for (const name of ['free.jpg', 'taken (restored).jpg'])
-      fs.writeFileSync(phone.at(`a/${name}`), '');
+    const folder = `${phone[volume]}/a`;
+    const [free, taken] = [`${folder}/free.jpg`, `${folder}/taken.jpg`];
+    let { app } = await launchAndDelete(phone, free, taken);
+    phone.write(taken, { content: '' });
+    const mark = `${dirname(phone.heldOnDisk(phone[volume])[0])}/.restoring`;
+    for (const path of [mark, free, `${folder}/taken (restored).jpg`]) fs.writeFileSync(path, '');
 
     if (next === 'a launch') {
       app = await phone.launch();
-      expect(phone.filesUnder('a')).toEqual([owners.path]);
+      expect(phone.filesUnder(folder)).toEqual([taken]);
     }
     await restoreAll(app);
-    expect(phone.filesUnder('a').sort().map(phone.read)).toEqual(['a/free.jpg', 'a/taken.jpg', '']);
+    expect(phone.filesUnder(folder).sort().map(phone.read)).toEqual([free, taken, '']);
   });
 });
 
 test('a name that Android no longer permits still goes to the bin, and returns plainly', async () => {
   const { storage } = phone.device;
   // Android's storage answers EPERM to a new path with such a character.
-  for (const [method, target] of [['moveToTrash', 'heldName'], ['restore', 'path']]) {
+  for (const [method, target] of [
+    ['moveToTrash', 'heldName'],
+    ['restore', 'path'],
+  ]) {
     const move = storage[method];
-    storage[method] = async (address, [file]) => /[:?]/.test(file[target]) ? ['forbidden'] : move(address, [file]);
+    storage[method] = async (address, [file]) =>
+      /[:?]/.test(file[target]) ? ['forbidden'] : move(address, [file]);
   }
   const { app } = await launchAndDelete(phone, 'Live: 1999/What?.mp3');
   expect(pathsOf((await restoreAll(app)).done)).toEqual([phone.at('Live_ 1999/What_.mp3')]);
