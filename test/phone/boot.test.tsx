@@ -111,6 +111,7 @@ test('a new owner grants access, scans, deletes a file and undoes it', async () 
   await press('Undo');
   await screen.findByRole('checkbox', { name: 'Select 50% #1 🐊.mp4' }, PATIENT);
   expect(statSync(video).size).toBe(VIDEO_BYTES);
+  expect(screen.queryAllByText(/went wrong/).length).toBe(0);
   expect(network).not.toHaveBeenCalled();
 }, 300_000);
 
