@@ -2,6 +2,7 @@ import { BIN_FOLDER } from '../../domain/bin/names';
 import { nameOf } from '../../domain/paths';
 import type { Services } from '../../services';
 import type { Conditions } from '../../test/standIn/conditions';
+import { databaseIdleMs } from './databases';
 import { absolute, CARD, describedFile, INTERNAL, type FileDescription } from './description';
 import type { Hardware } from './hardware';
 import { announceChange } from './lastingConditions';
@@ -79,5 +80,11 @@ export function phoneControls(hardware: Hardware, services: () => Promise<Servic
     },
     /** Scans and analyses, as the Scan button does. */
     scan: async () => (await services()).checkup.run(),
+    async scanWithoutPhotos() {
+      const { checkup, analysis } = await services();
+      await checkup.rescan();
+      await analysis.run({ photos: false });
+    },
+    databaseIdleMs,
   };
 }

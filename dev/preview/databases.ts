@@ -9,6 +9,20 @@ const MAX_DATABASES = 4;
 
 const fileOf = (phoneId: string) => `${phoneId}.db`;
 
+let statementsRunning = 0;
+let lastEndedAt = 0;
+
+/** Lets the benchmark tell a screen that is finished from one that waits for a slow query. */
+export const databaseIdleMs = () => (statementsRunning > 0 ? 0 : performance.now() - lastEndedAt);
+
+function noted<Result>(statement: Promise<Result>) {
+  statementsRunning++;
+  return statement.finally(() => {
+    statementsRunning--;
+    lastEndedAt = performance.now();
+  });
+}
+
 /** Each phone has its own database. The one longest unused makes way for a new one. */
 export async function databaseOf(phoneId: string, empty: boolean): Promise<Device['openDatabase']> {
   const saved = savedState('databases');
@@ -16,5 +30,12 @@ export async function databaseOf(phoneId: string, empty: boolean): Promise<Devic
   for (const unwanted of [...lastUsed.splice(MAX_DATABASES), ...(empty ? [phoneId] : [])])
     await deleteDatabaseAsync(fileOf(unwanted));
   saved.write('lastUsed', lastUsed);
-  return (where) => openExpoSqlite(where, fileOf(phoneId));
+  return async (where) => {
+    const connection = await openExpoSqlite(where, fileOf(phoneId));
+    return {
+      ...connection,
+      query: (...args) => noted(connection.query(...args)),
+      exec: (sql) => noted(connection.exec(sql)),
+    };
+  };
 }
