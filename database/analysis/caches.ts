@@ -43,10 +43,11 @@ export const SAMPLES: Cache = {
   columns: sql`value`,
 };
 
+/** The `+` stops SQLite from searching by size, which is quadratic when many files have one size. */
 const withSharedSample = (rows: SQL) => sql`(
-  SELECT size_bytes, sample FROM ${rows} GROUP BY size_bytes, sample HAVING count(*) > 1
-  UNION SELECT size_bytes, sample FROM duplicate_groups
-) CROSS JOIN ${rows} USING (size_bytes, sample)`;
+  SELECT * FROM ${rows} WHERE (+size_bytes, sample) IN (
+    SELECT size_bytes, sample FROM ${rows} GROUP BY size_bytes, sample HAVING count(*) > 1
+    UNION ALL SELECT size_bytes, sample FROM duplicate_groups))`;
 
 /** Of those that share their sample too, with a file that is still there. */
 export const HASHES: Cache = {

@@ -12,16 +12,15 @@ import { filePath } from '../files/entries';
 import { isKept } from '../keeps';
 import { folders } from '../schema/files';
 import { isOneOf } from '../sql';
-import { IS_ORIGINAL, selectFindings, withFindings } from './findings';
+import { IS_ORIGINAL, withFindings } from './findings';
 
 /** What a file's traits depend on, beside the index. */
 export interface Yardstick {
   now: number;
   largeBytes: number;
-  throwawayFolderIds: number[];
 }
 
-export async function throwawayFolderIds(orm: Orm) {
+async function throwawayFolderIds(orm: Orm) {
   const { id, path, volume, source } = folders;
   const rows = await orm
     .select({ id, path, volume })
@@ -36,9 +35,9 @@ const isOlderThan = (days: number, now: number) =>
   sql`files.modified_at BETWEEN ${EARLIEST_BELIEVABLE_DATE} AND ${now - days * DAY_MS}`;
 
 /** Ages are rounded down to those that the rules ask about, so that files fall into few cohorts. */
-const traitsKey = ({ now, largeBytes, throwawayFolderIds }: Yardstick) => sql`json_array(
+const traitsKey = ({ now, largeBytes }: Yardstick, throwawayIds: number[]) => sql`json_array(
   folders.area, folders.source, files.kind, files.caution, files.size_bytes >= ${largeBytes},
-  ${isOneOf(folders.id, throwawayFolderIds)},
+  ${isOneOf(folders.id, throwawayIds)},
   CASE WHEN ${isOlderThan(UNUSED_DAYS, now)} THEN ${UNUSED_DAYS}
     WHEN ${isOlderThan(OLD_DAYS, now)} THEN ${OLD_DAYS} ELSE 0 END,
   CASE WHEN keeper_position THEN 'similar' WHEN photo.position THEN 'blurry' END,
@@ -66,20 +65,23 @@ function traitsFrom(key: string): Traits {
   };
 }
 
-/** Leaves out what is never recommended and, only to save work, what no rule could fit. */
+/**
+ * Leaves out what is never recommended and, only to save work, what no rule could fit. A file that
+ * joined the index outside a scan has not been checked, so it might be an original.
+ */
 const isCandidate = ({ now, largeBytes }: Yardstick) => sql`
-  files.size_bytes > 0
+  files.size_bytes > 0 AND +files.run_id > 0
   AND CASE WHEN twin.position OR photo.position OR (${isOlderThan(OLD_DAYS, now)}
       AND (files.size_bytes >= ${largeBytes} OR folders.source <> 'camera'))
     THEN NOT (${IS_ORIGINAL} OR ${filePath} IN keepers OR ${isKept(['file', 'restored', 'survivor'])})
   END`;
 
-const candidates = (yardstick: Yardstick) => sql`
+export const candidates = async (orm: Orm, yardstick: Yardstick) => sql`
   SELECT files.folder_id, files.name, files.size_bytes, files.modified_at, folders.volume,
-    ${traitsKey(yardstick)} AS traits
+    ${traitsKey(yardstick, await throwawayFolderIds(orm))} AS traits
   FROM ${withFindings(sql`files`)} WHERE ${isCandidate(yardstick)}`;
 
-async function cohortsIn(orm: Orm, source: SQL): Promise<Cohort[]> {
+export async function cohortsIn(orm: Orm, source: SQL): Promise<Cohort[]> {
   const rows = await orm.values<[string, string, number, number, number]>(sql`
     SELECT traits, volume, count(*), sum(size_bytes), max(modified_at) FROM ${source} GROUP BY 1, 2`);
   return rows.map(([key, volume, count, bytes, newestAt]) => ({
@@ -93,30 +95,9 @@ async function cohortsIn(orm: Orm, source: SQL): Promise<Cohort[]> {
 }
 
 /** One cohort of one file, or none. */
-export const cohortsAt = (orm: Orm, yardstick: Yardstick, path: string) =>
+export const cohortsAt = async (orm: Orm, yardstick: Yardstick, path: string) =>
   cohortsIn(
     orm,
-    sql`(${candidates(yardstick)} AND files.name = ${nameOf(path)}
+    sql`(${await candidates(orm, yardstick)} AND files.name = ${nameOf(path)}
       AND files.folder_id = (SELECT id FROM folders WHERE path = ${folderOf(path)}))`,
   );
-
-/** Goes through the whole index once, and keeps the result for `filesOfCohorts` to page through. */
-export async function surveyCohorts(tx: Orm, yardstick: Yardstick) {
-  await tx.run(sql`DROP TABLE IF EXISTS temp.surveyed`);
-  await tx.run(sql`
-    CREATE TEMP TABLE surveyed AS ${candidates(yardstick)}
-    ORDER BY files.size_bytes DESC, files.folder_id, files.name`);
-  return cohortsIn(tx, sql`surveyed`);
-}
-
-/** Largest first. */
-export async function filesOfCohorts(orm: Orm, cohorts: Cohort[], offset: number, limit: number) {
-  const keys = cohorts.map(({ key }) => key);
-  const findings = await selectFindings(orm, {
-    source: sql`(
-      SELECT rowid AS position, * FROM surveyed WHERE ${isOneOf(sql`traits`, keys)}
-      ORDER BY rowid LIMIT ${limit} OFFSET ${offset})`,
-    rest: sql`ORDER BY files.position`,
-  });
-  return findings.map(({ file }) => file);
-}

@@ -6,7 +6,7 @@ import type { Cache } from './caches';
 
 export const dropQueue = (tx: Orm) => tx.run(sql`DROP TABLE IF EXISTS temp.unread`);
 
-/** Lines up the files that the cache lacks, by size as it stores them, so that a batch touches few pages. */
+/** Lines up the files that the cache lacks, largest first, so that no huge one is left to run alone. */
 export async function queueUnread(tx: Orm, { table, wanted }: Cache): Promise<Tally> {
   await dropQueue(tx);
   await tx.run(sql`
@@ -14,7 +14,7 @@ export async function queueUnread(tx: Orm, { table, wanted }: Cache): Promise<Ta
     WHERE NOT EXISTS (
       SELECT 1 FROM ${table}
       WHERE size_bytes = file.size_bytes AND path = file.path AND modified_at = file.modified_at)
-    ORDER BY size_bytes`);
+    ORDER BY size_bytes DESC`);
   const [count, bytes] = await tx.get<[number, number]>(
     sql`SELECT count(*), coalesce(sum(size_bytes), 0) FROM unread`,
   );

@@ -6,7 +6,7 @@ import type { Readings } from '../../device/storage/analysis';
 import { tallyOf, type FileStamp, type Tally } from '../../domain/file';
 
 /** While one batch is saved or waits on a huge file, the engine has others to read. */
-const BATCHES_IN_FLIGHT = 3;
+const BATCHES_IN_FLIGHT = 4;
 
 export interface Pass {
   cache: Cache;

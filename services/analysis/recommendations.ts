@@ -1,20 +1,15 @@
 import { sumBy } from 'es-toolkit';
-import {
-  cohortsAt,
-  filesOfCohorts,
-  surveyCohorts,
-  throwawayFolderIds,
-  type Yardstick,
-} from '../../database/analysis/cohorts';
+import { cohortsAt } from '../../database/analysis/cohorts';
 import { addDismissal, clearDismissals, listDismissals } from '../../database/analysis/dismissals';
-import { readRevisions } from '../../database/analysis/state';
+import { filesOfCohorts, surveyCohorts } from '../../database/analysis/survey';
 import type { Orm } from '../../database/database';
+import type { Step } from '../../database/schema/analysis';
 import type { DeleteRequest } from '../../domain/bin/items';
-import { cardsFrom, type Card, type CardId, type Cohort } from '../../domain/cards';
+import { cardsFrom, type Card, type CardId } from '../../domain/cards';
 import type { FileEntry } from '../../domain/file';
 import type { Rating } from '../../domain/rating';
 import { cautionReason } from '../../domain/reasons';
-import { HOUR_MS, MB } from '../../domain/units';
+import { MB } from '../../domain/units';
 import type { ServiceContext } from '../context';
 import { allPages } from './allPages';
 import type { Groups } from './groups';
@@ -24,26 +19,17 @@ const isSafe = ({ safety }: Card) => safety === 'safe';
 /** Nothing is recommended until the duplicates are known, since any file might be an original. */
 export function createRecommendationsService(context: ServiceContext, groups: Groups) {
   const { database, device, events, preferences } = context;
-  let survey: { key: string; cohorts: Cohort[] } | null = null;
 
-  const whenKnown = <Result>(query: (tx: Orm) => Promise<Result>) =>
-    groups.ifFinished('duplicates', () => groups.read('photos', query));
+  const whenKnown = <Result>(query: (tx: Orm) => Promise<Result>, needs: Step = 'photos') =>
+    groups.ifFinished('duplicates', () => groups.read(needs, query));
 
-  const yardstick = async (orm: Orm): Promise<Yardstick> => ({
+  const yardstick = () => ({
     now: device.clock.now(),
     largeBytes: preferences().largeThresholdMB * MB,
-    throwawayFolderIds: await throwawayFolderIds(orm),
   });
 
-  /** The score and every list of cards share one pass over the index, until something changes. */
-  async function cardsIn(tx: Orm) {
-    const now = device.clock.now();
-    const { edits, choices } = await readRevisions(tx);
-    const key = [edits, choices, Math.floor(now / HOUR_MS), preferences().largeThresholdMB].join();
-    if (survey?.key !== key)
-      survey = { key, cohorts: await surveyCohorts(tx, await yardstick(tx)) };
-    return cardsFrom(survey.cohorts, await listDismissals(tx), now);
-  }
+  const cardsIn = async (tx: Orm) =>
+    cardsFrom(await surveyCohorts(tx, yardstick()), await listDismissals(tx), device.clock.now());
 
   const cards = () => whenKnown(cardsIn);
 
@@ -76,7 +62,10 @@ export function createRecommendationsService(context: ServiceContext, groups: Gr
     async ratingOf(file: FileEntry): Promise<Rating | null> {
       const now = device.clock.now();
       if (file.caution) return { safety: 'caution', reason: cautionReason(file, now) };
-      const cohorts = await whenKnown(async (tx) => cohortsAt(tx, await yardstick(tx), file.path));
+      const cohorts = await whenKnown(
+        (tx) => cohortsAt(tx, yardstick(), file.path),
+        file.kind === 'photo' ? 'photos' : 'duplicates',
+      );
       const [card] = cardsFrom(cohorts ?? [], [], now);
       return card ? { safety: card.safety, reason: card.reason } : null;
     },
