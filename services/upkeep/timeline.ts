@@ -1,19 +1,15 @@
-import { readClockMark } from '../../database/bin';
 import {
   dropAllSnapshots,
   dropSnapshotsBefore,
   listSnapshots,
   saveSnapshot,
 } from '../../database/snapshots';
-import { hasLeapt } from '../../domain/bin/terms';
-import { dayOf, SNAPSHOT_DAYS } from '../../domain/timeline';
-import { readBinClock } from '../bin/clock';
+import { dayOf, SNAPSHOT_DAYS, snapshotsIn } from '../../domain/timeline';
 import type { ServiceContext } from '../context';
 
 export type TimelineService = ReturnType<typeof createTimelineService>;
 
-export function createTimelineService(context: ServiceContext) {
-  const { database, device, events } = context;
+export function createTimelineService({ database, device, events }: ServiceContext) {
   return {
     /** Oldest first. */
     list: () => listSnapshots(database.read),
@@ -22,16 +18,12 @@ export function createTimelineService(context: ServiceContext) {
       const [internal] = await device.storage.getVolumes();
       if (!internal) return;
       const { usedBytes, totalBytes } = await device.storage.getDiskStats(internal.root);
-      // History ages by the bin's clock, so that a wrongly set date does not wipe it.
-      const { now, steady } = await readBinClock(context);
-      const lastSeen = await readClockMark(database.read);
-      const oldestKept =
-        lastSeen && hasLeapt(lastSeen.date, now)
-          ? null
-          : dayOf(Math.min(now.date, steady), SNAPSHOT_DAYS);
+      const now = device.clock.now();
       await database.write(async (tx) => {
-        await saveSnapshot(tx, { day: dayOf(now.date), usedBytes, totalBytes });
-        if (oldestKept) await dropSnapshotsBefore(tx, oldestKept);
+        await saveSnapshot(tx, { day: dayOf(now), usedBytes, totalBytes });
+        // With no other scan for a year, the date may be set wrongly. That must not wipe the history.
+        if (snapshotsIn('year', await listSnapshots(tx), now).length > 1)
+          await dropSnapshotsBefore(tx, dayOf(now, SNAPSHOT_DAYS));
       });
       events.emit('changed', 'timeline');
     },
