@@ -91,12 +91,13 @@ export function TileMap({ parts, width, onOpen }: Props) {
                 <TileLabel key={at} aria-hidden tile={tile} />
               ))}
           </View>
-          {/* Touches go to the gestures. These are the stops for a screen reader. */}
+          {/* Stops for a screen reader. Touches go to the gestures, and keys to the list below. */}
           {tiles.filter(hasRoom).map((tile, rank) => (
             <TileLabel
               key={rank}
               tile={tile}
               accessible
+              tabIndex={-1}
               role="button"
               aria-label={described(tile.item)}
               accessibilityActions={ACTIONS}
