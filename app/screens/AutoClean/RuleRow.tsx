@@ -29,9 +29,8 @@ export function RuleRow({ checked, onChange, ...caption }: Props) {
       gap="sm"
       style={{ minHeight: touch }}
     >
-      <Tick checked={checked} />
+      <Icon name="lock-check" tone="blue" />
       <Caption {...caption} />
-      <Icon name="lock-outline" tone="muted" size={20} />
     </Row>
   );
 }
