@@ -3,6 +3,7 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { PACKAGE_ID, PERMISSIONS } from './domain/permissions';
 import { version } from './package.json';
+import { EMBEDDED_FONTS } from './plugins/embeddedFonts';
 
 const BLUE = '#0061CB';
 
@@ -27,6 +28,7 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
   plugins: [
     ['expo-build-properties', { android: { minSdkVersion: 30 } }],
+    ['expo-font', { android: { fonts: EMBEDDED_FONTS } }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BLUE }],
     [
       'expo-splash-screen',

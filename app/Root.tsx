@@ -6,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import type { Device } from '../device/device';
-import { FONT_FILES } from '../theme/type';
+import { FONT_FILES } from '../theme/fonts';
 import { ServicesContext } from './hooks/useServices';
 import { runtimeOf, type Runtime } from './runtime';
 import { Crash } from './shell/Crash';

@@ -1,8 +1,4 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-
-export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+import type { FONT_FILES } from './fonts';
 
 const style = (fontFamily: keyof typeof FONT_FILES, fontSize: number, lineHeight: number) => ({
   fontFamily,
@@ -21,3 +17,6 @@ export const TYPE = {
   tag: style('Inter_600SemiBold', 12, 16),
   caption: style('Inter_400Regular', 12, 16),
 };
+
+/** The title bar does not scroll, so an unlimited font scale would leave no height for the content. */
+export const MAX_TITLE_FONT_SCALE = 1.35;

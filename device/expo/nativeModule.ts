@@ -73,6 +73,7 @@ export interface DeviceStorageModule {
   measurePicture(uri: string): Promise<PictureMeasures>;
   measureRecording(uri: string): Promise<RecordingMeasures>;
   shareableUri(path: string): Promise<string>;
+  openInOtherApp(uri: string, mimeType: string): Promise<void>;
   setConcealed(concealed: boolean): Promise<void>;
   uptimeMs(): number;
   bootCount(): number;

@@ -3,9 +3,8 @@ import { Problem } from '../../domain/problem';
 import type { Viewer } from '../device';
 import { mediaDetails } from './mediaDetails';
 import { native } from './nativeModule';
-import { visit, visitSettingsOf } from './visit';
+import { visitSettingsOf } from './visit';
 
-const GRANT_READ_URI_PERMISSION = 1;
 const INSTALLER = 'application/vnd.android.package-archive';
 
 /** The ASCII that an address cannot hold as it is. Other letters can, and a broken one cannot be encoded. */
@@ -29,13 +28,9 @@ export const viewer: Viewer = {
         'Unstow has no permission to install apps. Open this installer from your Files app.',
       );
     }
-    const data = isPath(location) ? await native.shareableUri(location) : location;
+    const uri = isPath(location) ? await native.shareableUri(location) : location;
     try {
-      await visit('android.intent.action.VIEW', {
-        data,
-        type: mimeType,
-        flags: GRANT_READ_URI_PERMISSION,
-      });
+      await native.openInOtherApp(uri, mimeType);
     } catch (cause) {
       throw new Problem('No app on this phone can open this file.', { cause });
     }

@@ -6,7 +6,7 @@ import {
 
 let away: Promise<unknown> | null = null;
 
-/** Opens another app's screen and resolves when the owner is back. A second tap joins the first. */
+/** Starts a settings activity and resolves when it finishes. Concurrent calls share one activity. */
 export async function visit(action: string, params?: IntentLauncherParams): Promise<void> {
   away ??= startActivityAsync(action, params).finally(() => (away = null));
   await away;

@@ -19,6 +19,17 @@ test('volumes are the mounted, shared ones, internal storage first', async () =>
   ]);
 });
 
+test('volumes with the same description get distinct labels', async () => {
+  android.listVolumes.mockResolvedValue([
+    { root: '/storage/1A2B-3C4D', description: 'SD card', primary: false },
+    { root: '/storage/9F00-11AA', description: 'SD card', primary: false },
+  ]);
+  expect((await getVolumes()).map(({ label }) => label)).toEqual([
+    'SD card (1A2B-3C4D)',
+    'SD card (9F00-11AA)',
+  ]);
+});
+
 describe('capacity', () => {
   const statsOf = (fileSystemBytes, advertisedBytes, availableBytes) => {
     android.measureDisk.mockResolvedValue({ fileSystemBytes, advertisedBytes, availableBytes });

@@ -23,16 +23,24 @@ test('acceptance check 10: with its libraries, the release has no network permis
   expect(await permissionFaults(app, linked.folders)).toEqual([]);
 });
 
-test('the background job is built from source that needs no connection', () => {
-  const folder = linked.folders.find((path) => path.includes('expo-background-task'));
-  const scheduler = join(
-    folder,
-    'src/main/java/expo/modules/backgroundtask/BackgroundTaskScheduler.kt',
-  );
-  expect(readFileSync(scheduler, 'utf8').match(/NetworkType\.\w+/g)).toEqual([
-    'NetworkType.NOT_REQUIRED',
-  ]);
-  expect(linked.builtFromSource).toContain('expo-background-task');
+describe('the patched expo-background-task', () => {
+  function readSchedulerSource() {
+    const moduleDirectory = linked.folders.find((path) => path.includes('expo-background-task'));
+    const sourcePath = 'src/main/java/expo/modules/backgroundtask/BackgroundTaskScheduler.kt';
+    return readFileSync(join(moduleDirectory, sourcePath), 'utf8');
+  }
+
+  test('is built from source', () => {
+    expect(linked.builtFromSource).toContain('expo-background-task');
+  });
+
+  test('has no network constraint', () => {
+    expect(readSchedulerSource().match(/NetworkType\.\w+/g)).toEqual(['NetworkType.NOT_REQUIRED']);
+  });
+
+  test('ignores finished work when it looks up the current job', () => {
+    expect(readSchedulerSource()).toContain('workInfos.firstOrNull { !it.state.isFinished }');
+  });
 });
 
 describe('the release check notices', () => {
