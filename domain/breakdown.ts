@@ -1,4 +1,5 @@
 import { orderBy, sumBy } from 'es-toolkit';
+import type { AppUsage } from './apps';
 import { CATEGORIES, type Category } from './category';
 import type { Tally } from './file';
 
@@ -10,24 +11,26 @@ export interface Share {
 export interface Usage {
   usedBytes: number;
   categories: Record<Category, Tally>;
-  /** Scanned files under Android/, which Android counts in each app's size as well. */
-  appFolderBytes: number;
+  /** Bytes scanned under Android/, by package id. Android includes them in that app's `dataBytes`. */
+  scannedBytesByPackage: Record<string, number>;
   binBytes: number;
 }
 
-/** Accounts for every used byte, largest share first. `appBytes` is null when Android does not tell. */
+/** Accounts for every used byte, largest share first. `apps` is null without usage access. */
 export function breakDown(
-  { usedBytes, categories, appFolderBytes, binBytes }: Usage,
-  appBytes: number | null,
+  { usedBytes, categories, scannedBytesByPackage, binBytes }: Usage,
+  apps: AppUsage[] | null,
 ): Share[] {
   const shares: Share[] = CATEGORIES.map((of) => ({ of, bytes: categories[of].bytes }));
-  const unexplained = () => Math.max(0, usedBytes - sumBy(shares, ({ bytes }) => bytes));
+  const getRemainingBytes = () => Math.max(0, usedBytes - sumBy(shares, ({ bytes }) => bytes));
   if (binBytes > 0) shares.push({ of: 'bin', bytes: binBytes });
-  if (appBytes !== null) {
+  if (apps) {
+    const getUnscannedBytes = ({ packageId, installBytes, dataBytes }: AppUsage) =>
+      installBytes + Math.max(0, (dataBytes ?? 0) - (scannedBytesByPackage[packageId] ?? 0));
     shares.push({
       of: 'apps',
-      bytes: Math.min(unexplained(), Math.max(0, appBytes - appFolderBytes)),
+      bytes: Math.min(getRemainingBytes(), sumBy(apps, getUnscannedBytes)),
     });
   }
-  return [...orderBy(shares, ['bytes'], ['desc']), { of: 'system', bytes: unexplained() }];
+  return [...orderBy(shares, ['bytes'], ['desc']), { of: 'system', bytes: getRemainingBytes() }];
 }

@@ -40,7 +40,7 @@ const usage = (usedBytes, bytes, more = {}) => ({
   categories: Object.fromEntries(
     CATEGORIES.map((category) => [category, { bytes: bytes[category] ?? 0 }]),
   ),
-  appFolderBytes: 0,
+  scannedBytesByPackage: {},
   binBytes: 0,
   ...more,
 });
@@ -54,8 +54,12 @@ test('with 10 GB used and 6 GB readable, 4 GB is system and unreadable', () => {
 
 test('chat media under Android/media counts once, not also as part of its app', () => {
   const shares = breakDown(
-    usage(20 * GB, { video: 6 * GB }, { appFolderBytes: 2 * GB, binBytes: GB }),
-    5 * GB,
+    usage(
+      20 * GB,
+      { video: 6 * GB },
+      { scannedBytesByPackage: { chat: 2 * GB, uninstalled: GB }, binBytes: GB },
+    ),
+    [{ packageId: 'chat', installBytes: GB, dataBytes: 4 * GB }],
   );
   expect(Object.fromEntries(shares.map(({ of, bytes }) => [of, bytes / GB]))).toMatchObject({
     video: 6,
@@ -71,9 +75,9 @@ test('the shares add up to the used bytes, whatever Android says of apps', () =>
       fc.nat(),
       fc.nat(),
       fc.nat(),
-      fc.option(fc.nat()),
-      (photo, binBytes, rest, appBytes) => {
-        const shares = breakDown(usage(photo + binBytes + rest, { photo }, { binBytes }), appBytes);
+      fc.option(fc.array(fc.record({ installBytes: fc.nat(), dataBytes: fc.nat() }))),
+      (photo, binBytes, rest, apps) => {
+        const shares = breakDown(usage(photo + binBytes + rest, { photo }, { binBytes }), apps);
         expect(sumBy(shares, ({ bytes }) => bytes)).toBe(photo + binBytes + rest);
       },
     ),

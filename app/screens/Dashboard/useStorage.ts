@@ -1,5 +1,3 @@
-import { sumBy } from 'es-toolkit';
-import { appTotalBytes } from '../../../domain/apps';
 import { breakDown } from '../../../domain/breakdown';
 import { healthScore } from '../../../domain/health';
 import type { Volume } from '../../../domain/volume';
@@ -19,8 +17,8 @@ export function useStorage({ root, removable }: Volume, hasUsageAccess: boolean)
     ['files', 'keeps', 'analysis'],
   );
   const countsApps = hasUsageAccess && !removable;
-  const { data: appBytes = null } = useLiveQuery(
-    async ({ apps }) => (countsApps ? sumBy(await apps.list(), appTotalBytes) : null),
+  const { data: installed = null } = useLiveQuery(
+    async ({ apps }) => (countsApps ? apps.list() : null),
     countsApps,
     ['device'],
   );
@@ -30,7 +28,7 @@ export function useStorage({ root, removable }: Volume, hasUsageAccess: boolean)
     storage: usage && {
       ...usage,
       score: healthScore(usage, safeBytes),
-      shares: breakDown(usage, appBytes),
+      shares: breakDown(usage, installed),
     },
   };
 }
