@@ -111,7 +111,8 @@ const useStyles = themedStyles(({ colours, space }) => ({
   },
   alone: { paddingRight: space.md },
   lines: { flex: 1, gap: space.xxs },
-  name: { flexGrow: 1, flexBasis: 80 },
-  place: { flexGrow: 1, flexBasis: 40 },
+  // At large font scales, the siblings wrap before these shrink below `flexBasis`.
+  name: { flexGrow: 1, flexBasis: '60%' },
+  place: { flexGrow: 1, flexBasis: '25%' },
   tick: { alignItems: 'center' },
 }));

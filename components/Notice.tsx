@@ -39,5 +39,5 @@ const useStyles = themedStyles(({ radius, space }) => ({
     borderRadius: radius.tile,
     paddingHorizontal: space.md,
   },
-  message: { flexGrow: 1, flexBasis: 180, paddingVertical: space.sm },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, paddingVertical: space.sm },
 }));

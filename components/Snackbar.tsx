@@ -18,7 +18,7 @@ export function Snackbar({ title, detail, progress, actions = [] }: Props) {
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
           {detail ? (
-            <Text variant="caption" tone="muted" numberOfLines={3}>
+            <Text variant="caption" tone="muted">
               {detail}
             </Text>
           ) : null}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme/themedStyles';
+import { MAX_TITLE_FONT_SCALE } from '../theme/type';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -12,12 +13,17 @@ export function TitleBar({ title, subtitle, onBack, actions }: Props) {
   return (
     <Row gap="sm" style={styles.bar}>
       {onBack && <IconButton tile icon="chevron-left" label="Back" onPress={onBack} />}
-      <View style={styles.titles}>
-        <Text role="heading" variant={onBack ? 'heading' : 'title'} numberOfLines={2}>
+      <View testID="title-bar-text" style={styles.titles}>
+        <Text
+          role="heading"
+          variant={onBack ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
             {subtitle}
           </Text>
         ) : null}

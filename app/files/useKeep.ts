@@ -14,8 +14,7 @@ export function useKeep() {
         await keeps.add(keep);
         say({
           title: keep.reason === 'file' ? 'File kept' : 'Folder kept',
-          detail:
-            'Large files, recommendations and auto-clean now leave it out. Settings can take this back.',
+          detail: 'It will not be suggested or auto-cleaned. Settings can take this back.',
         });
       }),
     release: (keep: OwnerKeep) =>

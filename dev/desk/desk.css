@@ -152,3 +152,8 @@
     display: none;
   }
 }
+
+/* Yoga's minimum width for text is 0. The CSS default is the width of the longest word. */
+[dir='auto'] {
+  min-width: 0;
+}

@@ -59,4 +59,4 @@ export function PhotoGrid({ photos, renderHeading, renderPhoto, ...list }: Props
   );
 }
 
-const styles = StyleSheet.create({ cell: { flex: 1 } });
+const styles = StyleSheet.create({ cell: { flex: 1, alignSelf: 'flex-start' } });
