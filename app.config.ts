@@ -41,6 +41,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withOfflineRelease.ts',
     './plugins/withNoBackup.ts',
+    './plugins/withWorkManagerSetup.ts',
   ],
 };
 
