@@ -14,7 +14,6 @@ const device = createPhoneDevice();
 defineBackgroundJob(async () => {
   const { services } = await runtimeOf(device);
   // With no screen, Android ends the runtime as soon as the job returns.
-  await services.housekept;
-  await services.background.run();
+  await services.background.run(services.housekept);
 });
 registerRootComponent(() => createElement(Root, { device }));
