@@ -1,12 +1,13 @@
 import type { DeleteRequest } from './bin/items';
 import type { FileEntry, FileStamp } from './file';
+import type { FileKind } from './fileKind';
 import { MESSENGERS } from './messengers';
 import type { Place } from './place';
 
-/** As much of a place as decides how secure a file is there. */
-export type Spot = Pick<Place, 'area' | 'source'>;
+/** The attributes that decide whether one copy of a file can replace another. */
+export type CopyAttributes = Pick<Place, 'area' | 'source' | 'transient'> & { kind: FileKind };
 
-export type OriginalSpot = Spot & { sameVolume: boolean };
+export type OriginalAttributes = CopyAttributes & { sameVolume: boolean };
 
 /** One file of a group of identical ones. */
 export interface Duplicate extends FileEntry, DeleteRequest {
@@ -18,26 +19,42 @@ export interface Duplicate extends FileEntry, DeleteRequest {
   heldBack: 'kept' | 'appData' | 'moreSecure' | null;
 }
 
-export const isInMessenger = ({ source }: Spot) => source !== null && source in MESSENGERS;
+export const isInMessenger = ({ source }: CopyAttributes) =>
+  source !== null && source in MESSENGERS;
 
-/** An app can clear its own folders at any time. */
-const belongsToAnApp = (spot: Spot) =>
-  isInMessenger(spot) || spot.area === 'appMedia' || spot.area === 'appPrivate';
+/** Android deletes an app-specific directory on uninstall, and a messenger can clear its own. */
+const DURABILITY = { appSpecific: 0, messenger: 1, user: 2 };
 
-export const isAsSecure = (original: OriginalSpot, copy: Spot) =>
+function getDurability(file: CopyAttributes) {
+  if (file.area === 'appMedia' || file.area === 'appPrivate') return DURABILITY.appSpecific;
+  return isInMessenger(file) ? DURABILITY.messenger : DURABILITY.user;
+}
+
+/** Apps find files by extension, so `8f3a9c.0` cannot replace `photo.jpg` even with equal bytes. */
+const hasUsableExtension = ({ kind }: CopyAttributes) => kind !== 'other' && kind !== 'unfinished';
+
+export const isAsSecure = (original: OriginalAttributes, copy: CopyAttributes) =>
   original.sameVolume &&
-  (!belongsToAnApp(original) || belongsToAnApp(copy)) &&
-  (copy.area !== 'dcim' || original.area === 'dcim');
+  getDurability(original) >= getDurability(copy) &&
+  (!original.transient || copy.transient) &&
+  (copy.area !== 'dcim' || original.area === 'dcim') &&
+  (original.kind === copy.kind || !hasUsableExtension(copy));
 
-export function reasonToHoldBack(
+/** `isAsSecure` for two indexed files. */
+export const canReplaceFile = (survivor: FileEntry, file: FileEntry) =>
+  isAsSecure(
+    { ...survivor.place, kind: survivor.kind, sameVolume: survivor.volume === file.volume },
+    { ...file.place, kind: file.kind },
+  );
+
+export function getExclusionReason(
   copy: FileEntry,
   original: FileEntry,
-  kept: boolean,
+  isKept: boolean,
 ): Duplicate['heldBack'] {
-  if (kept) return 'kept';
+  if (isKept) return 'kept';
   if (copy.category === 'appData') return 'appData';
-  const sameVolume = original.volume === copy.volume;
-  return isAsSecure({ ...original.place, sameVolume }, copy.place) ? null : 'moreSecure';
+  return canReplaceFile(original, copy) ? null : 'moreSecure';
 }
 
 export const asSurvivor = ({ path, sizeBytes, modifiedAt }: FileStamp, identical: boolean) => ({

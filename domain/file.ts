@@ -1,7 +1,7 @@
 import { categoryOf, needsCaution, type Category } from './category';
 import { kindOf, type FileKind } from './fileKind';
 import { folderOf, nameOf, relativeTo } from './paths';
-import { placeOf, type Place } from './place';
+import { classifyDirectory, type Place } from './place';
 
 /** One state of one file. The path is its identity; size and time show whether it changed. */
 export interface FileStamp {
@@ -32,7 +32,7 @@ export function describeFile(
   volume: string,
 ): FileEntry {
   const name = nameOf(path);
-  const place = placeOf(relativeTo(folderOf(path), volume));
+  const place = classifyDirectory(relativeTo(folderOf(path), volume));
   const kind = kindOf(name);
   return {
     path,

@@ -34,10 +34,10 @@ export const KIND_LABELS: Record<FileKind, string> = {
 const BY_EXTENSION: [FileKind, RegExp][] = [
   ['installer', /^(apk|apks|apkm|xapk)$/],
   ['unfinished', /^(crdownload|part)$/],
-  ['database', /^(db|db-wal|db-shm|sqlite3?|realm|kdbx?|backup|crypt\d*)$/],
+  ['database', /^(db3?|db-wal|db-shm|sqlite(3|db)?|mdb|accdb|realm|kdbx?|backup|crypt\d*)$/],
   ['archive', /^(zip|rar|7z|tar|gz|tgz|bz2|xz|zst|iso)$/],
   ['photo', /^(arw|cr2|cr3|nef|orf|raf|rw2)$/],
-  ['document', /^(azw3|fb2|djvu?|cbz|cbr)$/],
+  ['document', /^(azw[34]|kfx|fb2|chm|djvu?|cbz|cbr|hwpx?|wps|wpd|oxps|tex|msg)$/],
 ];
 
 const BY_MIME_TYPE: [FileKind, RegExp][] = [

@@ -37,7 +37,7 @@ export interface GroupedPhoto extends FileEntry, DeleteRequest {
   /** Its group's photos, and the bytes of all but the keeper. */
   group: Tally & { id: number };
   /** Why it is never suggested for deletion, or null. */
-  spared: 'sharpest' | 'original' | 'kept' | null;
+  spared: 'sharpest' | 'original' | 'kept' | 'moreSecure' | null;
 }
 
 /**

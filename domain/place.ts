@@ -11,14 +11,17 @@ export interface Place {
   messenger: MessengerId | null;
   source: Source | null;
   hidden: boolean;
-  /** A messenger's GIF or status folder, outside Sent. */
-  throwaway: boolean;
+  /** A cache, temporary or trash directory, which other software may empty at any time. */
+  transient: boolean;
+  /** A messenger's GIF or status directory, outside Sent. */
+  disposable: boolean;
   /** A messenger's backup or database folder. */
   chatBackup: boolean;
 }
 
-const STANDARD_FOLDERS = ['pictures', 'movies', 'dcim', 'download', 'music', 'documents'];
-const THROWAWAY_FOLDER = /^(\.statuses|\.?gifs?|whatsapp( business)? animated gifs)$/;
+const STANDARD_FOLDERS = ['pictures', 'movies', 'dcim', 'download', 'music'];
+const TRANSIENT_DIRECTORY = /caches?$|^(te?mp|trash(bin|can)?|\$?recycle[ ._]?bin|lost\.dir)$/;
+const DISPOSABLE_DIRECTORY = /^(\.statuses|\.?gifs?|whatsapp( business)? animated gifs)$/;
 const BACKUP_FOLDER = /^\.?(backups?|databases)$/;
 
 function areaOf([top, second]: string[]): Place['area'] {
@@ -41,20 +44,28 @@ function plainSourceOf(area: Place['area'], [, second = '']: string[]): Source |
   return area === 'dcim' && !second.startsWith('screen') ? 'camera' : null;
 }
 
-/** Takes a folder's path relative to its volume. */
-export function placeOf(relativeFolder: string): Place {
-  const parts = relativeFolder.toLowerCase().split('/');
-  const area = areaOf(parts);
-  const messenger = messengerOf(parts);
-  const inMessenger = (folder: RegExp) =>
-    messenger !== null && parts.some((part) => folder.test(part));
+/** A GIF directory counts only at the depth where `messenger` creates it. A deeper one is the user's. */
+function isDisposableDirectory(segments: string[], messenger: MessengerId) {
+  const { folders, packages } = MESSENGERS[messenger];
+  const index = segments.findIndex((segment) => DISPOSABLE_DIRECTORY.test(segment));
+  const parentName = segments[index - 1] ?? '';
+  return ['media', ...folders, ...packages].includes(parentName) && !segments.includes('sent');
+}
+
+/** `relativePath` is relative to the directory's volume. */
+export function classifyDirectory(relativePath: string): Place {
+  const segments = relativePath.toLowerCase().split('/');
+  const area = areaOf(segments);
+  const messenger = messengerOf(segments);
+  const hasSegment = (pattern: RegExp) => segments.some((segment) => pattern.test(segment));
   return {
     area,
     messenger,
-    source: messenger ?? plainSourceOf(area, parts),
-    hidden: parts.some((part) => part.startsWith('.')),
-    throwaway: inMessenger(THROWAWAY_FOLDER) && !parts.includes('sent'),
-    chatBackup: inMessenger(BACKUP_FOLDER),
+    source: messenger ?? plainSourceOf(area, segments),
+    hidden: hasSegment(/^\./),
+    transient: hasSegment(TRANSIENT_DIRECTORY),
+    disposable: messenger !== null && isDisposableDirectory(segments, messenger),
+    chatBackup: messenger !== null && hasSegment(BACKUP_FOLDER),
   };
 }
 

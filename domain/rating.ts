@@ -1,5 +1,10 @@
-import { isAsSecure, isInMessenger, type OriginalSpot, type Spot } from './duplicates';
-import { isMedia, type FileKind } from './fileKind';
+import {
+  isAsSecure,
+  isInMessenger,
+  type CopyAttributes,
+  type OriginalAttributes,
+} from './duplicates';
+import { isMedia } from './fileKind';
 import type { PhotoGroupKind } from './photos';
 
 /** In the order in which cards are shown. */
@@ -27,19 +32,18 @@ export const UNUSED_DAYS = 90;
  * All that the rules know of a file. Files with the same traits get the same verdict, so a million
  * files take a few hundred verdicts. Kept, restored and empty files, originals and keepers get none.
  */
-export interface Traits extends Spot {
-  kind: FileKind;
+export interface Traits extends CopyAttributes {
   caution: boolean;
   large: boolean;
-  /** In a messenger's GIF or status folder, outside Sent. */
-  throwaway: boolean;
+  /** In a messenger's GIF or status directory, outside Sent. */
+  disposable: boolean;
   /** It is proven to be at least this old. */
   ageDays: number;
   /** Null when it is not known, as always on Android. */
   unopenedDays: number | null;
   flaw: PhotoGroupKind | null;
   /** Set when the file is a copy. */
-  original: OriginalSpot | null;
+  original: OriginalAttributes | null;
 }
 
 export interface Verdict {
@@ -74,7 +78,7 @@ const RULES: Rule[] = [
   {
     kind: 'oldMedia',
     fits: (file) => isInMessenger(file) && isMedia(file.kind) && file.ageDays >= OLD_DAYS,
-    isSafe: (file) => isKnownUnopened(file) || file.throwaway,
+    isSafe: (file) => isKnownUnopened(file) || file.disposable,
   },
   { kind: 'blurry', fits: (file) => file.flaw !== null },
   { kind: 'largeUnused', fits: (file) => file.large && file.ageDays >= UNUSED_DAYS },

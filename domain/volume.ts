@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
 import { isWithin, relativeTo } from './paths';
-import { placeOf, sourceLabel } from './place';
+import { classifyDirectory, sourceLabel } from './place';
 
 export interface Volume {
   root: string;
@@ -32,6 +32,6 @@ export function shortPlace(folder: string, volumes: readonly Volume[]): string {
   const volume = volumeOf(folder, volumes);
   if (!volume || volume.removable || folder === volume.root) return readablePath(folder, volumes);
   const relative = relativeTo(folder, volume.root);
-  const { messenger } = placeOf(relative);
+  const { messenger } = classifyDirectory(relative);
   return messenger ? sourceLabel(messenger) : relative;
 }

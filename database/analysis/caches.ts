@@ -67,7 +67,7 @@ export const PHOTO_MEASURES: Cache = {
     WHERE ${eq(files.kind, 'photo')} AND ${CAN_JOIN_A_GROUP}
       AND NOT ${namesAScreenshot(sql`folders.search_key`)}
       AND NOT ${namesAScreenshot(sql`coalesce(files.search_key, files.name)`)}`,
-  columns: sql`value ->> 'identity', value ->> 'hash', value ->> 'sharpness'`,
+  columns: sql`value ->> 'identity', value ->> 'hash', value ->> 'sharpness', value ->> 'longEdge'`,
 };
 
 /** What the bin holds is remembered, so that a restored file need not be read again. */

@@ -1,17 +1,13 @@
-import { inArray, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { EARLIEST_BELIEVABLE_DATE } from '../../domain/age';
 import type { Cohort } from '../../domain/cards';
 import { FILE_KINDS, type FileKind } from '../../domain/fileKind';
-import { MESSENGER_IDS } from '../../domain/messengers';
-import { folderOf, nameOf, relativeTo } from '../../domain/paths';
-import { placeOf } from '../../domain/place';
+import { folderOf, nameOf } from '../../domain/paths';
 import { OLD_DAYS, UNUSED_DAYS, type Traits } from '../../domain/rating';
 import { DAY_MS } from '../../domain/units';
 import type { Orm } from '../database';
 import { filePath } from '../files/entries';
 import { isKept } from '../keeps';
-import { folders } from '../schema/files';
-import { isOneOf } from '../sql';
 import { IS_ORIGINAL, withFindings } from './findings';
 
 /** What a file's traits depend on, beside the index. */
@@ -20,46 +16,39 @@ export interface Yardstick {
   largeBytes: number;
 }
 
-async function throwawayFolderIds(orm: Orm) {
-  const { id, path, volume, source } = folders;
-  const rows = await orm
-    .select({ id, path, volume })
-    .from(folders)
-    .where(inArray(source, MESSENGER_IDS));
-  return rows
-    .filter((row) => placeOf(relativeTo(row.path, row.volume)).throwaway)
-    .map((row) => row.id);
-}
-
 const isOlderThan = (days: number, now: number) =>
   sql`files.modified_at BETWEEN ${EARLIEST_BELIEVABLE_DATE} AND ${now - days * DAY_MS}`;
 
 /** Ages are rounded down to those that the rules ask about, so that files fall into few cohorts. */
-const traitsKey = ({ now, largeBytes }: Yardstick, throwawayIds: number[]) => sql`json_array(
-  folders.area, folders.source, files.kind, files.caution, files.size_bytes >= ${largeBytes},
-  ${isOneOf(folders.id, throwawayIds)},
+const buildTraitsKey = ({ now, largeBytes }: Yardstick) => sql`json_array(
+  folders.area, folders.source, folders.transient, files.kind,
+  folders.disposable, files.caution, files.size_bytes >= ${largeBytes},
   CASE WHEN ${isOlderThan(UNUSED_DAYS, now)} THEN ${UNUSED_DAYS}
     WHEN ${isOlderThan(OLD_DAYS, now)} THEN ${OLD_DAYS} ELSE 0 END,
   CASE WHEN keeper_position THEN 'similar' WHEN photo.position THEN 'blurry' END,
-  original_folder.area, original_folder.source, original_folder.volume = folders.volume)`;
+  original_folder.area, original_folder.source, original_folder.transient, original.kind,
+  original_folder.volume = folders.volume)`;
 
-function traitsFrom(key: string): Traits {
-  const [area, source, kind, caution, large, throwaway, ageDays, flaw, ...ofOriginal] =
+function parseTraitsKey(key: string): Traits {
+  const [area, source, transient, kind, disposable, caution, large, ageDays, flaw, ...original] =
     JSON.parse(key);
-  const [originalArea, originalSource, sameVolume] = ofOriginal;
+  const [originalArea, originalSource, originalTransient, originalKind, sameVolume] = original;
   return {
     area,
     source,
+    transient: Boolean(transient),
     kind: FILE_KINDS[kind] as FileKind,
+    disposable: Boolean(disposable),
     caution: Boolean(caution),
     large: Boolean(large),
-    throwaway: Boolean(throwaway),
     ageDays,
     unopenedDays: null,
     flaw,
     original: originalArea && {
       area: originalArea,
       source: originalSource,
+      transient: Boolean(originalTransient),
+      kind: FILE_KINDS[originalKind] as FileKind,
       sameVolume: Boolean(sameVolume),
     },
   };
@@ -70,23 +59,23 @@ function traitsFrom(key: string): Traits {
  * joined the index outside a scan has not been checked, so it might be an original.
  */
 const isCandidate = ({ now, largeBytes }: Yardstick) => sql`
-  files.size_bytes > 0 AND +files.run_id > 0
+  files.size_bytes > 0 AND +files.run_id > 0 AND files.name NOT GLOB '.trashed-*'
   AND CASE WHEN twin.position OR photo.position OR (${isOlderThan(OLD_DAYS, now)}
       AND (files.size_bytes >= ${largeBytes} OR folders.source <> 'camera'))
     THEN NOT (${IS_ORIGINAL} OR ${filePath} IN keepers OR ${isKept(['file', 'restored', 'survivor'])})
   END`;
 
-export const candidates = async (orm: Orm, yardstick: Yardstick) => sql`
+export const buildCandidatesQuery = (thresholds: Yardstick) => sql`
   SELECT files.folder_id, files.name, files.size_bytes, files.modified_at, folders.volume,
-    ${traitsKey(yardstick, await throwawayFolderIds(orm))} AS traits
-  FROM ${withFindings(sql`files`)} WHERE ${isCandidate(yardstick)}`;
+    ${buildTraitsKey(thresholds)} AS traits
+  FROM ${withFindings(sql`files`)} WHERE ${isCandidate(thresholds)}`;
 
 export async function cohortsIn(orm: Orm, source: SQL): Promise<Cohort[]> {
   const rows = await orm.values<[string, string, number, number, number]>(sql`
     SELECT traits, volume, count(*), sum(size_bytes), max(modified_at) FROM ${source} GROUP BY 1, 2`);
   return rows.map(([key, volume, count, bytes, newestAt]) => ({
     key,
-    traits: traitsFrom(key),
+    traits: parseTraitsKey(key),
     volume,
     count,
     bytes,
@@ -98,6 +87,6 @@ export async function cohortsIn(orm: Orm, source: SQL): Promise<Cohort[]> {
 export const cohortsAt = async (orm: Orm, yardstick: Yardstick, path: string) =>
   cohortsIn(
     orm,
-    sql`(${await candidates(orm, yardstick)} AND files.name = ${nameOf(path)}
+    sql`(${buildCandidatesQuery(yardstick)} AND files.name = ${nameOf(path)}
       AND files.folder_id = (SELECT id FROM folders WHERE path = ${folderOf(path)}))`,
   );

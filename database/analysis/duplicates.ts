@@ -1,6 +1,6 @@
 import { count, eq, gt, sql, type SQL } from 'drizzle-orm';
-import { reasonToHoldBack, type Duplicate } from '../../domain/duplicates';
-import { describeFile, type Tally } from '../../domain/file';
+import { getExclusionReason, type Duplicate } from '../../domain/duplicates';
+import type { Tally } from '../../domain/file';
 import { folderOf, nameOf } from '../../domain/paths';
 import type { Orm } from '../database';
 import { isKept } from '../keeps';
@@ -15,8 +15,8 @@ export async function regroupDuplicates(tx: Orm) {
   await tx.update(duplicateGroups).set({ fileCount: 0 });
   // A second path to one file breaks UNIQUE (hash, identity), and so is left out.
   await tx.run(sql`
-    INSERT OR IGNORE INTO duplicate_files (folder_id, name, size_bytes, modified_at, hash, identity)
-    SELECT folder_id, name, files.size_bytes, files.modified_at, hashes.hash, identity
+    INSERT OR IGNORE INTO duplicate_files (folder_id, name, size_bytes, modified_at, kind, hash, identity)
+    SELECT folder_id, name, files.size_bytes, files.modified_at, kind, hashes.hash, identity
     FROM ${PLACED_FILES} ${joinCached(HASHES.table)}
     LEFT JOIN duplicate_groups ON duplicate_groups.hash = hashes.hash
     WHERE ${mayBeAmong(HASHES.table)}
@@ -39,15 +39,14 @@ async function selectDuplicates(orm: Orm, where: SQL): Promise<Duplicate[]> {
     extra: sql`files.hash, file_count, chosen_path, ${isKept()}`,
     rest: sql`WHERE ${where} ORDER BY files.position`,
   });
-  return findings.map(({ file, original, extra: [contentHash, groupSize, chosenPath, kept] }) => {
+  return findings.map(({ file, survivor, extra: [contentHash, groupSize, chosenPath, kept] }) => {
     const staysAs = file.path === chosenPath ? 'chosen' : 'original';
     return {
       ...file,
       contentHash,
       groupSize,
-      role: original ? 'copy' : staysAs,
-      heldBack:
-        original && reasonToHoldBack(file, describeFile(original, original.volume), Boolean(kept)),
+      role: survivor ? 'copy' : staysAs,
+      heldBack: survivor && getExclusionReason(file, survivor, Boolean(kept)),
     };
   });
 }

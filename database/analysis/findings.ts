@@ -29,7 +29,7 @@ const located = (file: string, folder: string) =>
 export interface Finding<Extra> {
   /** A copy names its original as its survivor, and any other similar photo its keeper. */
   file: FileEntry & DeleteRequest;
-  original: Located | null;
+  survivor: FileEntry | null;
   extra: Extra;
 }
 
@@ -49,6 +49,6 @@ export async function selectFindings<Extra extends unknown[]>(
     const file: Finding<Extra>['file'] = describeFile(found, found.volume);
     const survivor = original ?? keeper;
     if (survivor) file.survivor = asSurvivor(survivor, survivor === original);
-    return { file, original, extra };
+    return { file, survivor: survivor && describeFile(survivor, survivor.volume), extra };
   });
 }

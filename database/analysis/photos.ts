@@ -1,4 +1,5 @@
 import { count, sql } from 'drizzle-orm';
+import { canReplaceFile } from '../../domain/duplicates';
 import type { Tally } from '../../domain/file';
 import {
   MIN_SHARPNESS,
@@ -21,7 +22,11 @@ const IS_KEEPER = sql`photo.position IS keeper_position`;
 const ofKind = (kind: PhotoGroupKind) =>
   sql`${kind === 'blurry' ? sql`=` : sql`<>`} ${BLURRY_GROUP_ID}`;
 
-/** Sharpest first; among identical files, the one that stays. One file with two paths counts once. */
+/**
+ * Sharpest first and blurry last; among identical files, the original first. Hard links count once.
+ * `sharpness` is measured at a fixed size, so without the `long_edge` factor a downscaled chat copy
+ * could outrank the full-resolution photo.
+ */
 const rankPhotos = (tx: Orm) =>
   tx.run(sql`
     CREATE TEMP TABLE ranked AS
@@ -32,7 +37,8 @@ const rankPhotos = (tx: Orm) =>
     WHERE ${mayBeAmong(PHOTO_MEASURES.table)}
       AND (sharpness < ${MIN_SHARPNESS} OR (sharpness AND photo_measures.hash NOT IN ${SHAPELESS_HASHES}))
     GROUP BY files.size_bytes, photo_measures.identity
-    ORDER BY sharpness DESC, twin_position, files.size_bytes DESC, files.modified_at, photo_measures.path`);
+    ORDER BY sharpness < ${MIN_SHARPNESS}, sharpness * long_edge DESC,
+      twin_position, files.size_bytes DESC, files.modified_at, photo_measures.path`);
 
 /** A keeper is remembered after its cluster has gone, until a sharper photo takes its place. */
 async function rememberKeepers(tx: Orm) {
@@ -96,11 +102,14 @@ export async function pageOfPhotos(
         ORDER BY position LIMIT ${limit} OFFSET ${offset})
       ORDER BY files.position`,
   });
-  return findings.map(({ file, extra: [id, count, bytes, spared] }) => ({
-    ...file,
-    group: { id, count, bytes },
-    spared,
-  }));
+  return findings.map(({ file, survivor, extra: [id, count, bytes, spared] }) => {
+    const isMoreSecure = survivor !== null && !canReplaceFile(survivor, file);
+    return {
+      ...file,
+      group: { id, count, bytes },
+      spared: spared ?? (isMoreSecure ? 'moreSecure' : null),
+    };
+  });
 }
 
 /** Counts every photo, and the bytes of all but the keepers. */

@@ -3,7 +3,7 @@ import type { Cohort } from '../../domain/cards';
 import { HOUR_MS } from '../../domain/units';
 import type { Orm } from '../database';
 import { isOneOf } from '../sql';
-import { candidates, cohortsIn, type Yardstick } from './cohorts';
+import { buildCandidatesQuery, cohortsIn, type Yardstick } from './cohorts';
 import { selectFindings } from './findings';
 import { readRevisions } from './state';
 
@@ -24,7 +24,7 @@ export async function surveyCohorts(tx: Orm, yardstick: Yardstick): Promise<Coho
 
   await tx.run(sql`DROP TABLE IF EXISTS temp.surveyed`);
   await tx.run(sql`
-    CREATE TEMP TABLE surveyed AS ${await candidates(tx, yardstick)}
+    CREATE TEMP TABLE surveyed AS ${buildCandidatesQuery(yardstick)}
     ORDER BY files.size_bytes DESC, files.folder_id, files.name`);
   const cohorts = await cohortsIn(tx, sql`surveyed`);
   await tx.run(sql`

@@ -3,7 +3,7 @@ import type { FileRun } from '../../device/storage/listing';
 import { CATEGORIES, categoryOf, needsCaution } from '../../domain/category';
 import { FILE_KINDS, kindOf, type FileKind } from '../../domain/fileKind';
 import { relativeTo } from '../../domain/paths';
-import { placeOf, type Place } from '../../domain/place';
+import { classifyDirectory, type Place } from '../../domain/place';
 import { searchKeyOf } from '../../domain/searchKey';
 import { volumeOf, type Volume } from '../../domain/volume';
 import type { Orm } from '../database';
@@ -22,7 +22,7 @@ export async function insertRuns(tx: Orm, runs: NewRun[], firstId: number, volum
   const placed = runs.map((run) => {
     const volume = volumeOf(run.folder, volumes)?.root ?? '';
     const relative = relativeTo(run.folder, volume);
-    return { run, volume, relative, place: placeOf(relative) };
+    return { run, volume, relative, place: classifyDirectory(relative) };
   });
   const folderRows = placed.map(({ run, volume, relative, place }) => [
     run.folder,
@@ -30,6 +30,8 @@ export async function insertRuns(tx: Orm, runs: NewRun[], firstId: number, volum
     place.area,
     place.source,
     place.hidden,
+    place.transient,
+    place.disposable,
     searchKeyOf(relative),
   ]);
   const fileRows = placed.map(({ run, place }) =>
@@ -43,8 +45,9 @@ export async function insertRuns(tx: Orm, runs: NewRun[], firstId: number, volum
   );
 
   await tx.run(sql`
-    INSERT OR IGNORE INTO folders (path, volume, area, source, hidden, search_key)
-    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+    INSERT OR IGNORE INTO folders (path, volume, area, source, hidden, transient, disposable, search_key)
+    SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+      value ->> 6, value ->> 7
     FROM ${eachOf(folderRows)}`);
   await tx.run(sql`
     INSERT INTO runs (id, folder_id, digest)

@@ -35,6 +35,8 @@ export const folders = sqliteTable('folders', {
   area: text('area').$type<Place['area']>().notNull(),
   source: text('source').$type<Source>(),
   hidden: integer('hidden', { mode: 'boolean' }).notNull(),
+  transient: integer('transient', { mode: 'boolean' }).notNull(),
+  disposable: integer('disposable', { mode: 'boolean' }).notNull(),
   searchKey: text('search_key').notNull(),
 });
 

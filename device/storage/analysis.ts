@@ -7,13 +7,15 @@ export interface ContentHash {
   hash: string;
 }
 
-/** Both measures are null for a picture that is damaged, too large or of an unsupported type. */
+/** The measures are null for a picture that is damaged, too large or of an unsupported type. */
 export interface PhotoMeasures {
   identity: string;
   /** The 64-bit difference hash, as 16 hex digits. */
   hash: string | null;
   /** The variance of the Laplacian. */
   sharpness: number | null;
+  /** The longer dimension of the full image, in pixels. */
+  longEdge: number | null;
 }
 
 export interface PhotoScale {

@@ -1,7 +1,7 @@
 import { str as crc32 } from 'crc-32';
 import * as z from 'zod/mini';
 import { folderOf } from '../paths';
-import { placeOf } from '../place';
+import { classifyDirectory } from '../place';
 import { DAY_MS } from '../units';
 import { BIN_FOLDER } from './names';
 import { MIN_UNATTENDED_DAYS, type Terms } from './terms';
@@ -24,7 +24,7 @@ export const isConfined = (relativePath: string) => !ESCAPING.test(relativePath)
 
 /** Android would turn a rename into an app's private folder into a copy. */
 const canReturnTo = (relativePath: string) =>
-  isConfined(relativePath) && placeOf(folderOf(relativePath)).area !== 'appPrivate';
+  isConfined(relativePath) && classifyDirectory(folderOf(relativePath)).area !== 'appPrivate';
 
 const time = z.int().check(z.gte(0), z.lte(Date.UTC(9999, 0)));
 

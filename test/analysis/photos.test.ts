@@ -2,11 +2,11 @@ import { range } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { linkSync } from 'node:fs';
 import sharp from 'sharp';
-import { PHOTO_SCALE, requestsFor } from '../../domain/photos';
+import { MIN_SHARPNESS, PHOTO_SCALE, requestsFor } from '../../domain/photos';
 import { memoryPhone } from '../support/memoryPhone';
 import { realPhone } from '../support/realPhone';
 import { AGREEING } from '../support/withApp';
-import { blurryIn, clustersIn, launchAndAnalyse, picture } from './support';
+import { blurryIn, clustersIn, launchAndAnalyse, picture, WHATSAPP } from './support';
 
 /** A different heap of discs for each seed. */
 function scene(seed) {
@@ -60,6 +60,38 @@ test('resized and recompressed JPEGs are similar, the sharpest is the keeper, an
   ]);
   expect(await blurryIn(phone, app)).toEqual(['blurred.jpg']);
 });
+
+test('a full-resolution photo is the keeper, not its sharpened small export', async () => {
+  const phone = await phoneWith({
+    'export.jpg': sharp(photo).resize(480).sharpen(),
+    'full.jpg': photo,
+  });
+  expect(await clustersIn(phone, await launchAndAnalyse(phone))).toEqual([
+    ['full.jpg', 'export.jpg'],
+  ]);
+});
+
+test('a camera photo is not suggested when its keeper is in a messenger directory', async () => {
+  const phone = memoryPhone();
+  phone.write(`${WHATSAPP}/a.jpg`, { picture: picture('0f0f0f0f0f0f0f0f', 300) });
+  phone.write('DCIM/a.jpg', { picture: picture('0f0f0f0f0f0f0f0f', 200) });
+  const app = await launchAndAnalyse(phone);
+  expect(await app.photos.all('similar')).toMatchObject([
+    { spared: 'sharpest' },
+    { spared: 'moreSecure' },
+  ]);
+});
+
+test.each(['black', 'white'])(
+  '%s lines on a transparent background are not blurry',
+  async (colour) => {
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="800" height="600">
+    <path d="M50 500L250 100L450 500L750 100" fill="none" stroke="${colour}" stroke-width="12"/></svg>`;
+    const phone = await phoneWith({ 'signature.png': sharp(Buffer.from(svg)).png() });
+    const [{ sharpness }] = await phone.device.storage.measurePhotos(phone.files, PHOTO_SCALE);
+    expect(sharpness).toBeGreaterThan(MIN_SHARPNESS);
+  },
+);
 
 test.each(range(1, 9))('EXIF orientation %i is applied', async (orientation) => {
   const tagged = await sharp(photo).withMetadata({ orientation }).toBuffer();

@@ -21,6 +21,8 @@ const CATEGORY_CASES = [
   ['a.xls', 'document', true],
   ['a.odt', 'document', true],
   ['notes.md', 'document', true],
+  ['a.hwp', 'document', true],
+  ['a.sqlitedb', 'other', true],
   ['Download/a.jpg', 'download', false],
   ['Download/sub/a.apk', 'download', false],
   ['Download/a.pdf', 'download', true],
@@ -54,6 +56,9 @@ test.each([
   ['Pictures/Signal', 'signal', false],
   ['Pictures/Holiday/Signal', null, false],
   ['Pictures/GIF', null, false],
+  ['Documents/Signal/GIF', null, false],
+  ['Pictures/WhatsApp/Holiday/GIFs', 'whatsapp', false],
+  ['viber/media/.gif', 'viber', true],
   ['WhatsApp/Media/.Statuses', 'whatsapp', true],
   [`${WHATSAPP}/accounts/1002/Media/WhatsApp Animated Gifs`, 'whatsapp', true],
   [`${WHATSAPP}/Media/WhatsApp Animated Gifs/Sent`, 'whatsapp', false],
@@ -62,8 +67,8 @@ test.each([
     'whatsappBusiness',
     false,
   ],
-])('%s has the source %s, throwaway: %s', (folder, source, throwaway) => {
-  expect(fileAt(`${folder}/a.mp4`).place).toMatchObject({ source, throwaway });
+])('%s has the source %s, disposable: %s', (directory, source, disposable) => {
+  expect(fileAt(`${directory}/a.mp4`).place).toMatchObject({ source, disposable });
 });
 
 test('letter case never changes what a file is', () => {

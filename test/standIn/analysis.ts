@@ -63,6 +63,7 @@ export function memoryAnalysis(phone: MemoryPhone): FileAnalysis {
           identity: path,
           hash: decoded?.hash ?? null,
           sharpness: decoded?.sharpness ?? null,
+          longEdge: decoded && Math.max(decoded.width, decoded.height),
         };
       }),
     clusterPhotos,

@@ -12,7 +12,12 @@ import { FileThumbnail } from '../../files/FileThumbnail';
 
 type Props = { photo: GroupedPhoto; selection: RowSelection; onPress(): void };
 
-const SPARED_LABELS = { sharpest: 'Sharpest', original: 'Original', kept: 'Kept' };
+const SPARED_LABELS = {
+  sharpest: 'Sharpest',
+  original: 'Original',
+  kept: 'Kept',
+  moreSecure: 'Safer here',
+};
 
 export function PhotoTile({ photo: { name, path, sizeBytes, spared }, selection, onPress }: Props) {
   const styles = useStyles();

@@ -41,7 +41,10 @@ export function usePhotoGroups(kind: PhotoGroupKind) {
       attempt(async () => {
         const suggested = await photos.suggested(groupId ?? kind);
         if (suggested.length === 0)
-          say({ title: 'None to suggest', detail: 'These are originals, or you kept them.' });
+          say({
+            title: 'None to suggest',
+            detail: 'These are originals, kept, or safer where they are.',
+          });
         selection.add(suggested);
       }),
     deleteOne: (photo: GroupedPhoto) => attempt(() => deletePhotos([photo])),

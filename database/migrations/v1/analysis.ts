@@ -23,6 +23,7 @@ CREATE TABLE photo_measures (
   identity TEXT NOT NULL,
   hash TEXT,
   sharpness REAL,
+  long_edge INTEGER,
   PRIMARY KEY (size_bytes, path)
 ) WITHOUT ROWID;
 
@@ -41,6 +42,7 @@ CREATE TABLE duplicate_files (
   name TEXT NOT NULL,
   size_bytes INTEGER NOT NULL,
   modified_at INTEGER NOT NULL,
+  kind INTEGER NOT NULL,
   hash TEXT NOT NULL,
   identity TEXT NOT NULL,
   UNIQUE (folder_id, name),

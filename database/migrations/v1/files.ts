@@ -19,6 +19,8 @@ CREATE TABLE folders (
   area TEXT NOT NULL,
   source TEXT,
   hidden INTEGER NOT NULL,
+  transient INTEGER NOT NULL,
+  disposable INTEGER NOT NULL,
   search_key TEXT NOT NULL
 );
 

@@ -2,6 +2,7 @@ package app.unstow.host
 
 import app.unstow.storage.engine.content.GreyPicture
 import app.unstow.storage.engine.content.PictureDecoder
+import app.unstow.storage.engine.content.convertToLuma
 import java.awt.image.BufferedImage
 import java.awt.image.DataBufferByte
 import java.awt.image.DataBufferInt
@@ -31,7 +32,8 @@ class ImageIoDecoder : PictureDecoder {
 
     private fun ImageReader.readGrey(minLongEdge: Int, maxPixels: Long, orientation: Int): GreyPicture? {
         if (getWidth(0).toLong() * getHeight(0) > maxPixels) return null
-        val step = maxOf(1, maxOf(getWidth(0), getHeight(0)) / (minLongEdge * OVERSAMPLING))
+        val sourceLongEdge = maxOf(getWidth(0), getHeight(0))
+        val step = maxOf(1, sourceLongEdge / (minLongEdge * OVERSAMPLING))
         // A JPEG holds brightness as a channel of its own, so its colour need not be decoded.
         val brightness = getImageTypes(0).asSequence().find {
             formatName == "JPEG" && it.bufferedImageType == BufferedImage.TYPE_BYTE_GRAY
@@ -45,23 +47,20 @@ class ImageIoDecoder : PictureDecoder {
         var damaged = false
         addIIOReadWarningListener { _, warning -> if ("profile" !in warning) damaged = true }
         val image = read(0, settings)
-        return when {
-            damaged -> null
-
-            brightness == null -> GreyPicture.fromArgb(image.width, image.height, rgbOf(image), orientation)
-
-            else -> GreyPicture(
-                image.width,
-                image.height,
-                (image.raster.dataBuffer as DataBufferByte).data,
-                orientation,
-            )
+        if (damaged) return null
+        val luma = if (brightness ==
+            null
+        ) {
+            convertToLuma(readArgb(image))
+        } else {
+            (image.raster.dataBuffer as DataBufferByte).data
         }
+        return GreyPicture(image.width, image.height, luma, orientation, sourceLongEdge)
     }
 
-    private fun rgbOf(image: BufferedImage): IntArray {
-        val rgb = BufferedImage(image.width, image.height, BufferedImage.TYPE_INT_RGB)
-        rgb.createGraphics().apply { drawImage(image, 0, 0, null) }.dispose()
-        return (rgb.raster.dataBuffer as DataBufferInt).data
+    private fun readArgb(image: BufferedImage): IntArray {
+        val argbImage = BufferedImage(image.width, image.height, BufferedImage.TYPE_INT_ARGB)
+        argbImage.createGraphics().apply { drawImage(image, 0, 0, null) }.dispose()
+        return (argbImage.raster.dataBuffer as DataBufferInt).data
     }
 }

@@ -22,13 +22,15 @@ CREATE TABLE folders (
   area TEXT NOT NULL,
   source TEXT,
   hidden INTEGER NOT NULL,
+  transient INTEGER NOT NULL,
+  disposable INTEGER NOT NULL,
   search_key TEXT NOT NULL
 );
-INSERT INTO folders VALUES (1, '/storage/emulated/0/Movies', '/storage/emulated/0', 'general', NULL, 0, 'MOVIES');
-INSERT INTO folders VALUES (2, '/storage/1A2B-3C4D/DCIM', '/storage/1A2B-3C4D', 'dcim', 'camera', 0, 'DCIM');
-INSERT INTO folders VALUES (3, '/storage/emulated/0/Music', '/storage/emulated/0', 'general', NULL, 0, 'MUSIC');
-INSERT INTO folders VALUES (4, '/storage/emulated/0/Download', '/storage/emulated/0', 'download', 'downloads', 0, 'DOWNLOAD');
-INSERT INTO folders VALUES (5, '/storage/1A2B-3C4D/Download', '/storage/1A2B-3C4D', 'download', 'downloads', 0, 'DOWNLOAD');
+INSERT INTO folders VALUES (1, '/storage/emulated/0/Movies', '/storage/emulated/0', 'general', NULL, 0, 0, 0, 'MOVIES');
+INSERT INTO folders VALUES (2, '/storage/1A2B-3C4D/DCIM', '/storage/1A2B-3C4D', 'dcim', 'camera', 0, 0, 0, 'DCIM');
+INSERT INTO folders VALUES (3, '/storage/emulated/0/Music', '/storage/emulated/0', 'general', NULL, 0, 0, 0, 'MUSIC');
+INSERT INTO folders VALUES (4, '/storage/emulated/0/Download', '/storage/emulated/0', 'download', 'downloads', 0, 0, 0, 'DOWNLOAD');
+INSERT INTO folders VALUES (5, '/storage/1A2B-3C4D/Download', '/storage/1A2B-3C4D', 'download', 'downloads', 0, 0, 0, 'DOWNLOAD');
 
 CREATE TABLE runs (
   id INTEGER PRIMARY KEY,
@@ -129,6 +131,7 @@ CREATE TABLE photo_measures (
   identity TEXT NOT NULL,
   hash TEXT,
   sharpness REAL,
+  long_edge INTEGER,
   PRIMARY KEY (size_bytes, path)
 ) WITHOUT ROWID;
 
@@ -148,13 +151,14 @@ CREATE TABLE duplicate_files (
   name TEXT NOT NULL,
   size_bytes INTEGER NOT NULL,
   modified_at INTEGER NOT NULL,
+  kind INTEGER NOT NULL,
   hash TEXT NOT NULL,
   identity TEXT NOT NULL,
   UNIQUE (folder_id, name),
   UNIQUE (hash, identity)
 );
-INSERT INTO duplicate_files VALUES (1, 3, 'song.mp3', 5000000, 1780272000000, '5000000 song', '/storage/emulated/0/Music/song.mp3');
-INSERT INTO duplicate_files VALUES (2, 4, 'song.mp3', 5000000, 1780272000000, '5000000 song', '/storage/emulated/0/Download/song.mp3');
+INSERT INTO duplicate_files VALUES (1, 3, 'song.mp3', 5000000, 1780272000000, 2, '5000000 song', '/storage/emulated/0/Music/song.mp3');
+INSERT INTO duplicate_files VALUES (2, 4, 'song.mp3', 5000000, 1780272000000, 2, '5000000 song', '/storage/emulated/0/Download/song.mp3');
 
 CREATE TABLE photo_groups (
   id INTEGER PRIMARY KEY,
