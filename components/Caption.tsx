@@ -13,9 +13,9 @@ export type CaptionProps = {
 
 /** An icon tile, a title and a line of detail: the left side of most rows. */
 export const Caption = ({ look, title, detail, gap = 'sm' }: CaptionProps) => (
-  <Row gap={gap} style={styles.wide}>
+  <Row gap={gap} style={styles.row}>
     {look && <IconTile {...look} />}
-    <View style={styles.wide}>
+    <View style={styles.text}>
       <Text variant="label">{title}</Text>
       {detail ? (
         <Text variant="caption" tone="muted">
@@ -26,4 +26,8 @@ export const Caption = ({ look, title, detail, gap = 'sm' }: CaptionProps) => (
   </Row>
 );
 
-const styles = StyleSheet.create({ wide: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({
+  row: { flexGrow: 1, flexShrink: 1 },
+  // No `flexGrow`: Yoga would give `row` the whole line of a wrapping parent.
+  text: { flexShrink: 1 },
+});

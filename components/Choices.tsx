@@ -24,6 +24,8 @@ export function Choices<Value>({ label, choices, value, onChange, layout = 'wrap
   const styles = useStyles();
   const pills = (
     <View
+      // Android flattens a layout-only View, which would drop its role and label.
+      collapsable={false}
       role="radiogroup"
       aria-label={label}
       style={[styles.group, layout !== 'scroll' && styles.wrapping]}

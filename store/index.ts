@@ -30,7 +30,9 @@ export async function openStore(storage: KeyValueStore, events: ServiceEvents) {
   events.on('analysis', (analysis) => store.dispatch(activityChanged({ analysis })));
   events.on('binProgress', (binProgress) => store.dispatch(activityChanged({ binProgress })));
   events.on('undoOffers', (undoOffers) => store.dispatch(activityChanged({ undoOffers })));
-  events.on('problem', (problem) => store.dispatch(activityChanged({ problem })));
+  events.on('problem', (problem) =>
+    store.dispatch(activityChanged({ problem, announcement: { text: problem } })),
+  );
   await new Promise<void>((resolve) => persistStore(store, null, resolve));
   return store;
 }

@@ -29,9 +29,7 @@ export function FilterSheet({ filter, onChange, onClose }: Props) {
     choices: Choice<FileFilter[Field]>[],
   ) => (
     <>
-      <Text aria-hidden variant="label">
-        {label}
-      </Text>
+      <Text variant="label">{label}</Text>
       <Choices
         label={label}
         choices={[{ value: undefined, label: any }, ...choices]}

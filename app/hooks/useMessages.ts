@@ -1,11 +1,13 @@
 import { explain } from '../../domain/problem';
 import { useAppDispatch } from '../../store';
 import { activityChanged, type Message } from '../../store/activity';
+import { useServices } from './useServices';
 
 const MESSAGE_MS = 5000;
 
 export function useMessages() {
   const dispatch = useAppDispatch();
+  const { events } = useServices();
   const announce = (text: string) => dispatch(activityChanged({ announcement: { text } }));
   return {
     announce,
@@ -24,9 +26,7 @@ export function useMessages() {
     /** Runs what a tap started. If it fails, the owner reads why and the result is undefined. */
     attempt: <Result>(act: () => Promise<Result>) =>
       act().catch((error: unknown) => {
-        const problem = explain(error);
-        announce(problem);
-        dispatch(activityChanged({ problem }));
+        events.emit('problem', explain(error));
         return undefined;
       }),
   };

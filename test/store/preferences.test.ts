@@ -40,3 +40,10 @@ test('a failed write shows an error and keeps the choice in memory', async () =>
     activity: { problem: expect.stringMatching(/could not be saved/) },
   });
 });
+
+test('a problem from a service is announced to the screen reader', async () => {
+  const events = mitt();
+  const store = await openStore(memoryStore(), events);
+  events.emit('problem', 'The phone is too full.');
+  expect(store.getState().activity.announcement).toEqual({ text: 'The phone is too full.' });
+});

@@ -29,7 +29,7 @@ export function HealthRing({ score }: Props) {
       aria-label={`Storage health ${score} of 100, ${label}`}
       style={styles.box}
     >
-      <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="health" x1="1" y1="0.5" x2="0" y2="1">
             <Stop offset="0" stopColor={from} />
