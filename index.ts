@@ -14,6 +14,6 @@ const device = createPhoneDevice();
 defineBackgroundJob(async () => {
   const { services } = await runtimeOf(device);
   // With no screen, Android ends the runtime as soon as the job returns.
-  await services.background.run(services.housekept);
+  await services.background.run(services.startup);
 });
 registerRootComponent(() => createElement(Root, { device }));

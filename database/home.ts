@@ -12,17 +12,19 @@ export interface Surroundings {
   onUnsaved(): void;
 }
 
-/** With no room for its file or its journal, SQLite says only that it cannot open it. */
-const lacksRoom = (error: unknown) =>
+/** SQLite reports ENOSPC as an open error when it creates a file, and as an I/O error at fsync. */
+const isOutOfSpace = (error: unknown) =>
   isDiskFull(error) ||
-  /(unable to|could not) open (the )?database/i.test(`${error} ${(error as Error)?.cause}`);
+  /(unable to|could not) open (the )?database|disk I\/O error/i.test(
+    `${error} ${(error as Error)?.cause}`,
+  );
 
 async function retrying<Result>(attempt: () => Promise<Result>, makeRoom: () => Promise<boolean>) {
   for (;;) {
     try {
       return await attempt();
     } catch (error) {
-      if (!lacksRoom(error) || !(await makeRoom())) throw error;
+      if (!isOutOfSpace(error) || !(await makeRoom())) throw error;
     }
   }
 }
@@ -59,7 +61,7 @@ export class Home {
         'disk',
       );
     } catch (error) {
-      if (!lacksRoom(error)) throw error;
+      if (!isOutOfSpace(error)) throw error;
       around.onUnsaved();
       return new Home(around, await connectTo(around, 'memory'), 'adrift');
     }

@@ -10,6 +10,7 @@ export type Services = Awaited<ReturnType<typeof startServices>>;
 
 const WORKING_IN_MEMORY =
   'The phone is too full for Unstow to save anything. You can still scan and free space.';
+const BIN_CHECK_FAILED = 'Unstow could not check its bin. It will try again when you next open it.';
 
 export async function startServices(context: Omit<ServiceContext, 'database'>) {
   const { device, events } = context;
@@ -23,26 +24,28 @@ export async function startServices(context: Omit<ServiceContext, 'database'>) {
   const analysed = { ...core, ...createAnalysisServices(core) };
   const services = { ...analysed, ...createUpkeepServices(analysed) };
 
+  const reportBinError = (error: unknown) =>
+    events.emit('problem', explain(error, BIN_CHECK_FAILED));
+
   await core.scan.recover();
-  // The screens need not wait: recovery holds the bin's turn, so any delete comes after it.
-  const housekept = core.bin
+  // Not awaited: recovery holds the bin's mutex, so any delete runs after it.
+  const startup = core.bin
     .recover()
-    .then(() => core.bin.purgeExpired())
     .then(() => refillReserve(device.storage))
     .then(() => (saved ? services.background.schedule() : undefined))
-    .catch((error: unknown) =>
-      events.emit(
-        'problem',
-        explain(error, 'Unstow could not check its bin. Nothing was removed.'),
-      ),
-    );
+    .catch(reportBinError);
 
   return {
     ...services,
-    /** Resolves when the launch's recovery and expiry are over. */
-    housekept,
+    /** Resolves when the bin's recovery has finished. Never rejects. */
+    startup,
+    /** Not part of `startup`, because the background job purges only if its `purgeExpired` is set. */
+    async purgeBinOnLaunch() {
+      await startup;
+      await core.bin.purgeExpired().catch(reportBinError);
+    },
     async close() {
-      await housekept;
+      await startup;
       await analysed.analysis.cancel();
       await core.bin.close();
       await database.close();

@@ -11,10 +11,12 @@ import { Questions } from './Questions';
 import { Themed } from './Themed';
 
 export function Shell() {
-  const { device, events } = useServices();
+  const { device, events, purgeBinOnLaunch } = useServices();
   const theme = useAppSelector(({ preferences }) => preferences.theme);
   const onboarded = useAppSelector(({ preferences }) => preferences.onboarded);
   const volumes = useLiveQuery(() => device.storage.getVolumes(), null, ['device', 'files']);
+  useEffect(() => void purgeBinOnLaunch(), [purgeBinOnLaunch]);
+
   // Permissions, cards and free space may all have changed while the owner was away.
   useEffect(
     () => device.screen.onForegroundChange((isBack) => isBack && events.emit('changed', 'device')),

@@ -40,7 +40,7 @@ export async function launchWithoutScreens(
   const events: ServiceEvents = mitt();
   events.on('problem', onProblem);
   const services = await startServices({ device, events, preferences: () => preferences });
-  await services.housekept;
+  await services.purgeBinOnLaunch();
   return services;
 }
 

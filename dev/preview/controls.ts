@@ -74,9 +74,8 @@ export function phoneControls(hardware: Hardware, services: () => Promise<Servic
       happenings.emit('notificationOpened');
     },
     async runBackgroundJob() {
-      const { housekept, background } = await services();
-      await housekept;
-      await background.run();
+      const { startup, background } = await services();
+      await background.run(startup);
     },
     /** Scans and analyses, as the Scan button does. */
     scan: async () => (await services()).checkup.run(),

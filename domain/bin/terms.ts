@@ -88,6 +88,8 @@ export function timeLeftMs(terms: Terms, now: Moment, steady: number): number | 
  * only the wrong date to go by. Null while the terms still fit the date.
  */
 export function recountedStay(terms: Terms, now: Moment, steady: number): Partial<Terms> | null {
+  // `now` is inconsistent: uptime cannot decrease within one boot.
+  if (terms.bootId === now.bootId && uptimeSince(terms, now) === null) return null;
   const leftMs = terms.hold === 'retention' ? (timeLeftMs(terms, now, steady) ?? 0) : 0;
   const error = Math.abs((terms.expiresAt ?? Infinity) - leftMs - now.date);
   return leftMs > 0 && error > DRIFT_MS ? stayFrom(leftMs, now, steady) : null;

@@ -69,6 +69,12 @@ test('a date that goes backwards and returns does not shorten a stay', async () 
   expect(await daysLeftAfter(8)).toEqual([]);
 });
 
+test('an uptime reading that decreases within one boot does not shorten the retention', async () => {
+  await launchAndDelete(phone, 'a.jpg');
+  await daysLeftAfter(-40);
+  expect(await daysLeftAfter(40)).toEqual([7]);
+});
+
 test('a file deleted while the date was behind keeps its stay when the date is put right', async () => {
   await phone.launch();
   phone.passDays(20);

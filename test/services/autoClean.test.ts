@@ -1,5 +1,7 @@
+import mitt from 'mitt';
 import { execFileSync } from 'node:child_process';
 import { DAY_MS, MB } from '../../domain/units';
+import { startServices } from '../../services';
 import { JOB_BUDGET_MS } from '../../services/upkeep/background';
 import { afterTest } from '../support/afterTest';
 import { realPhone } from '../support/realPhone';
@@ -161,3 +163,26 @@ test('`headless auto-clean` bins the Safe files of a real folder, and only those
   expect([INSTALLER, COPY, ...NOT_SAFE].filter(phone.exists)).toEqual(NOT_SAFE);
   expect(phone.heldOnDisk()).toHaveLength(2);
 });
+
+test.each([
+  { purgeExpired: true, expectedHeldCount: 0 },
+  { purgeExpired: false, expectedHeldCount: 2 },
+])(
+  'a cold start for the job honours purgeExpired = $purgeExpired',
+  async ({ purgeExpired, expectedHeldCount }) => {
+    const { phone, runAfter } = await turnedOn({ purgeExpired });
+    await runAfter(1);
+    await phone.quit();
+    phone.passDays(31);
+
+    const services = await startServices({
+      device: phone.device,
+      events: mitt(),
+      preferences: () => phone.preferences,
+    });
+    afterTest(services.close);
+    await services.background.run(services.startup);
+
+    expect(phone.heldOnDisk()).toHaveLength(expectedHeldCount);
+  },
+);

@@ -65,7 +65,7 @@ export function AutoCleanScreen() {
             />
             <RuleRow
               title="Empty the bin of expired items"
-              detail="They also go whenever Unstow starts."
+              detail="They also go whenever you open Unstow."
               checked={data.config.purgeExpired}
               onChange={(purgeExpired) => choose({ purgeExpired })}
             />
