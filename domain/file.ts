@@ -60,3 +60,7 @@ export function tallyOf(files: Iterable<{ sizeBytes: number }>): Tally {
 
 export const isUnchanged = (stamp: FileStamp, found: FileStamp | null | undefined) =>
   found?.sizeBytes === stamp.sizeBytes && found.modifiedAt === stamp.modifiedAt;
+
+/** Changes when the file does, so a modified file drops out of a selection. */
+export const getStampKey = ({ path, sizeBytes, modifiedAt }: FileStamp) =>
+  `${sizeBytes} ${modifiedAt} ${path}`;

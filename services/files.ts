@@ -11,7 +11,6 @@ import {
 import type { FileFilter, FileSort } from '../domain/fileFilter';
 import { MAX_SELECTED_FILES } from '../domain/limits';
 import { Problem } from '../domain/problem';
-import { fewestToReach } from '../domain/spaceGoal';
 import { numberText } from '../domain/wording';
 import type { ServiceContext } from './context';
 
@@ -45,14 +44,5 @@ export function createFilesService({ database, device }: ServiceContext) {
     /** Those of the paths that the filter shows. */
     among: (paths: string[], filter: FileFilter) =>
       selectEntries(read, { where: and(isAtOneOf(paths), where(filter)) }),
-    /** Only internal storage counts, since an SD card's space is no use to apps or the camera. */
-    async pickToFree(goalBytes: number, filter: FileFilter) {
-      const [internal] = await device.storage.getVolumes();
-      const shown = await all({ ...filter, kept: 'hide' });
-      return fewestToReach(
-        shown.filter(({ volume, caution }) => volume === internal?.root && !caution),
-        goalBytes,
-      );
-    },
   };
 }

@@ -1,4 +1,4 @@
 import type { Topic } from '../../services/events';
 
 /** What can change a group or a card. */
-export const FINDING_TOPICS: Topic[] = ['files', 'keeps', 'analysis'];
+export const FINDING_TOPICS: Topic[] = ['files', 'keeps', 'analysis', 'device'];

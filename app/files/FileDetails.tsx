@@ -17,8 +17,8 @@ import { useKeep } from './useKeep';
 type Props = {
   file: FileEntry;
   onClose(): void;
-  /** Without it the sheet has no Delete button. */
-  onDelete?(): void;
+  /** Without it the sheet has no Delete button. `otherCopy` is the first copy that the sheet lists. */
+  onDelete?(otherCopy: FileEntry | undefined): void;
 };
 
 const COPIES_SHOWN = 5;
@@ -99,7 +99,7 @@ export function FileDetails({ file, onClose, onDelete }: Props) {
           kind="danger"
           icon="trash-can-outline"
           label="Delete"
-          onPress={closeThen(onDelete)}
+          onPress={closeThen(() => onDelete(copies?.[0]))}
         />
       )}
     </FileSheet>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { CardList } from '../../components/CardList';
 import { ListTools } from '../../components/ListTools';
 import { Notice } from '../../components/Notice';
+import { asSurvivor } from '../../domain/duplicates';
 import type { FileEntry } from '../../domain/file';
 import { countText, sizeText } from '../../domain/wording';
 import { useBinActions } from '../hooks/useBinActions';
@@ -70,7 +71,9 @@ export function FileListView({
         <FileDetails
           file={opened}
           onClose={() => setOpened(null)}
-          onDelete={() => deleteFiles([opened])}
+          onDelete={(otherCopy) =>
+            deleteFiles([{ ...opened, survivor: otherCopy && asSurvivor(otherCopy, false) }])
+          }
         />
       )}
     </>

@@ -1,5 +1,5 @@
 import { intersectionBy } from 'es-toolkit';
-import type { FileEntry, FileStamp } from '../../domain/file';
+import { getStampKey, type FileEntry, type FileStamp } from '../../domain/file';
 import type { FileFilter, FileSort } from '../../domain/fileFilter';
 import { useBinActions } from '../hooks/useBinActions';
 import { useListSelection } from '../hooks/useListSelection';
@@ -28,7 +28,7 @@ export function useFileList(filter: FileFilter, sort: FileSort) {
     ['files', 'keeps'],
   );
   const selection = useListSelection<FileEntry>(
-    pathOf,
+    getStampKey,
     (items) => files.among(items.map(pathOf), filter),
     query.summary,
   );

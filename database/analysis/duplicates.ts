@@ -3,10 +3,11 @@ import { getExclusionReason, type Duplicate } from '../../domain/duplicates';
 import type { Tally } from '../../domain/file';
 import { folderOf, nameOf } from '../../domain/paths';
 import type { Orm } from '../database';
+import { filePath } from '../files/entries';
 import { isKept } from '../keeps';
 import { duplicateGroups } from '../schema/analysis';
 import { HASHES, joinCached, mayBeAmong, PLACED_FILES } from './caches';
-import { selectFindings } from './findings';
+import { IS_ORIGINAL, selectFindings, withFindings } from './findings';
 import { outdateGroups } from './state';
 
 /** Lists the largest files first. In a group, the first file stays: the owner's choice, or else the oldest. */
@@ -68,6 +69,14 @@ export const groupAt = (orm: Orm, path: string) =>
       SELECT hash FROM duplicate_files
       WHERE name = ${nameOf(path)} AND folder_id = (SELECT id FROM folders WHERE path = ${folderOf(path)}))`,
   );
+
+/** Includes originals whose copies have all been deleted. */
+export async function listOriginalPaths(orm: Orm) {
+  const rows = await orm.values<[string]>(
+    sql`SELECT ${filePath} FROM ${withFindings(sql`duplicate_files`)} WHERE ${IS_ORIGINAL}`,
+  );
+  return rows.map(([path]) => path);
+}
 
 /** Counts the copies, not the files that stay. */
 export async function tallyDuplicates(orm: Orm): Promise<Tally & { groups: number }> {

@@ -4,6 +4,7 @@ import { createGroups } from './groups';
 import { createPhotosService } from './photos';
 import { createRecommendationsService } from './recommendations';
 import { createRunner } from './runner';
+import { createSpaceGoalService } from './spaceGoal';
 
 export function createAnalysisServices(core: CoreServices) {
   const { events } = core;
@@ -21,5 +22,6 @@ export function createAnalysisServices(core: CoreServices) {
     duplicates: createDuplicatesService(core, groups),
     photos: createPhotosService(groups),
     recommendations: createRecommendationsService(core, groups),
+    spaceGoal: createSpaceGoalService(core, groups),
   };
 }

@@ -15,7 +15,7 @@ import { isUnchanged } from '../../domain/file';
 import type { BinJob } from './job';
 import { recordRestored, type RestoredFile } from './restored';
 import type { Deletable } from './screening';
-import { withSurvivorsIntact } from './survivors';
+import { verifySurvivors } from './survivors';
 
 const urisOf = (files: HeldFile[]) => files.map(({ heldAs }) => heldAs);
 
@@ -87,7 +87,7 @@ async function findInMediaStore(job: BinJob, files: Deletable[]): Promise<HeldFi
 export const moveToAndroidBin = (job: BinJob, files: Deletable[]) =>
   inRequests(job, files, async (slice) => {
     const { database, device } = job.context;
-    const media = await findInMediaStore(job, await withSurvivorsIntact(job, slice));
+    const media = await findInMediaStore(job, await verifySurvivors(job, slice));
     if (media.length === 0) return [];
     // Saved first, because Android may end the app while its dialog is up.
     await database.write(async (tx) => {

@@ -11,7 +11,7 @@ import type { BinJob } from './job';
 import { moveToOwnBin } from './ownBin';
 import type { BinRunner, Outcome } from './runner';
 import { screenRequests, type Deletable } from './screening';
-import { withSurvivorsIntact } from './survivors';
+import { verifySurvivors } from './survivors';
 import type { Deletion } from './undoOffers';
 
 /** The questions that a delete may have to ask. */
@@ -48,7 +48,7 @@ async function erase(job: BinJob, files: Deletable[]) {
   const erased: FileStamp[][] = [];
   for (const [volume, onVolume] of Object.entries(groupBy(files, (file) => file.volume))) {
     await job.inSteps(onVolume, async (step) => {
-      const cleared = await withSurvivorsIntact(job, step);
+      const cleared = await verifySurvivors(job, step);
       erased.push(job.sift(cleared, await job.storage.deleteNow(volume, cleared)));
     });
   }

@@ -16,7 +16,7 @@ import { releaseReserve } from '../reserve';
 import type { BinJob } from './job';
 import { recordRestored, type RestoredFile } from './restored';
 import type { Deletable } from './screening';
-import { withSurvivorsIntact } from './survivors';
+import { verifySurvivors } from './survivors';
 
 /** Keeps a record small enough to fit in the reserve and to read in one go. */
 const MAX_BATCH_FILES = 5000;
@@ -68,7 +68,7 @@ async function moveBatchIn(job: BinJob, volume: string, requests: Deletable[], t
   await job.inSteps(
     job.sift(files, () => unrecorded),
     async (step) => {
-      const cleared = await withSurvivorsIntact(job, step);
+      const cleared = await verifySurvivors(job, step);
       const faults = await drawingOnReserve(job, volume, cleared, (some) =>
         job.storage.moveToTrash(address, some),
       );

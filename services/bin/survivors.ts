@@ -1,27 +1,33 @@
+import { difference, uniq } from 'es-toolkit';
 import type { DeleteRequest } from '../../domain/bin/items';
 import { isUnchanged } from '../../domain/file';
 import type { BinJob } from './job';
 
-/** Called just before files move: returns those whose surviving copy, if they name one, really does survive. */
-export async function withSurvivorsIntact<Request extends DeleteRequest>(
+/** Returns the `requests` that have no `survivor`, or whose `survivor` is still intact on disk. */
+export async function verifySurvivors<Request extends DeleteRequest>(
   job: BinJob,
   requests: Request[],
 ): Promise<Request[]> {
-  const spare = requests.flatMap(({ path, survivor }) => (survivor ? [{ path, survivor }] : []));
-  if (spare.length === 0) return requests;
+  const pairs = requests.flatMap(({ path, survivor }) => (survivor ? [{ path, survivor }] : []));
+  if (pairs.length === 0) return requests;
 
-  const found = await job.storage.statFiles(spare.map(({ survivor }) => survivor.path));
-  const backed = job.sift(spare, ({ survivor }, at) =>
-    isUnchanged(survivor, found[at]) ? null : 'survivorGone',
+  const stamps = await job.storage.statFiles(pairs.map(({ survivor }) => survivor.path));
+  const unchangedPairs = job.sift(pairs, ({ survivor }, index) =>
+    isUnchanged(survivor, stamps[index]) ? null : 'survivorGone',
   );
-  const copies = backed.filter(({ survivor }) => survivor.identical);
-  const same = await job.storage.compareFiles(
-    copies.map(({ path, survivor }) => [path, survivor.path]),
-  );
-  const proven = job.sift(copies, (_, at) => (same[at] ? null : 'notIdentical'));
+  // Otherwise the screens would list the stale survivor until the next scan.
+  const stalePairs = difference(pairs, unchangedPairs);
+  await job.refreshIndex(uniq(stalePairs.map(({ survivor }) => survivor.path)));
 
-  const cleared = new Set(
-    [...proven, ...backed.filter(({ survivor }) => !survivor.identical)].map(({ path }) => path),
+  const duplicatePairs = unchangedPairs.filter(({ survivor }) => survivor.identical);
+  const otherPairs = unchangedPairs.filter(({ survivor }) => !survivor.identical);
+  const comparisons = await job.storage.compareFiles(
+    duplicatePairs.map(({ path, survivor }) => [path, survivor.path]),
   );
-  return requests.filter(({ path, survivor }) => !survivor || cleared.has(path));
+  const equalPairs = job.sift(duplicatePairs, (_, index) =>
+    comparisons[index] ? null : 'notIdentical',
+  );
+
+  const verifiedPaths = new Set([...equalPairs, ...otherPairs].map(({ path }) => path));
+  return requests.filter(({ path, survivor }) => !survivor || verifiedPaths.has(path));
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
-import { MB } from '../../domain/units';
+import { FAULT_TEXT } from '../../domain/fault';
+import { DAY_MS, MB } from '../../domain/units';
 import { picture, WHATSAPP } from '../analysis/support';
 import { expect, test } from './support';
 import { ownerOf } from './support/owner';
@@ -171,4 +172,38 @@ test('the check can be cancelled and resumed, and claims nothing in between', as
   await tap('Back');
   await tap('Resume');
   await expect(control('button', /^Duplicates/)).toContainText('None found');
+});
+
+test('Delete in file details is refused if the copy that it lists is missing', async ({
+  page,
+  openPhone,
+}) => {
+  const { tap, row, text, answer } = ownerOf(page);
+  const phone = await openPhone({ start: 'scanned', files: COPIES });
+  await phone.remove('Movies/Trips/older.mp4');
+  await tap(/^Videos, /);
+  await row('newer.mp4').click();
+  await text('1 other copy').waitFor();
+
+  await answer('Delete');
+
+  await expect(text(FAULT_TEXT.survivorGone)).toBeVisible();
+  expect(await phone.exists('Movies/newer.mp4')).toBe(true);
+});
+
+test('Clean now opens Review if more files qualify than the card shows', async ({
+  page,
+  openPhone,
+}) => {
+  const { tap, row, control } = ownerOf(page);
+  const files = { 'Download/old.apk': { daysOld: 100 }, 'Download/newer.apk': { daysOld: 59.5 } };
+  const phone = await openPhone({ start: 'scanned', files });
+  await control('button', 'Clean now').waitFor();
+  await expect.poll(phone.databaseIdleMs).toBeGreaterThan(500);
+  await phone.passTime(DAY_MS);
+
+  await tap('Clean now');
+
+  await expect(row('newer.apk')).toBeVisible();
+  expect(await phone.heldOnDisk()).toEqual([]);
 });

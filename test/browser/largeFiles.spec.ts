@@ -214,3 +214,19 @@ test('among 10,000 pictures only the rows in view load, and the place holds afte
   await tap('Back');
   await expect(page.locator('img')).toHaveCount(0);
 });
+
+test('a file modified since the scan is deselected after its delete is refused', async ({
+  page,
+  openPhone,
+}) => {
+  const { tap, tick, answer, control } = ownerOf(page);
+  const phone = await openPhone({ start: 'scanned', files: { 'Movies/a.mp4': { size: GB } } });
+  await tap(/^Large files/);
+  await tick('a.mp4');
+  await phone.write('Movies/a.mp4', { size: 2 * GB });
+
+  await tap(/^Delete 1 file/);
+  await answer('OK');
+
+  await expect(control('checkbox', 'Select a.mp4')).not.toBeChecked();
+});

@@ -89,10 +89,21 @@ test('a Keep hides a file or a whole folder until it is taken back, and outlives
 });
 
 test('a space goal never picks a Caution file, a kept one or one on the SD card', async () => {
-  const pick = async (bytes) => (await app.files.pickToFree(bytes, LARGE)).map(({ name }) => name);
-  expect(await pick(2.5 * GB)).toEqual(['VID_1.mp4', 'VID-1.mp4']);
+  const selectNames = async (bytes) =>
+    (await app.spaceGoal.selectFiles(bytes, LARGE)).map(({ name }) => name);
+  expect(await selectNames(2.5 * GB)).toEqual(['VID_1.mp4', 'VID-1.mp4']);
   await app.keeps.add({ path: phone.at('DCIM'), reason: 'folder' });
-  expect(await pick(2.5 * GB)).toEqual(['VID-1.mp4', 'Ёлка.wav']);
+  expect(await selectNames(2.5 * GB)).toEqual(['VID-1.mp4', 'Ёлка.wav']);
+});
+
+test('a space goal selects a copy but never its original', async () => {
+  phone.write('DCIM/original.mp4', { content: 'same', size: 5 * GB, daysOld: 9 });
+  phone.write('Download/copy.mp4', { content: 'same', size: 5 * GB });
+  await app.checkup.run();
+  expect(await app.spaceGoal.selectFiles(7 * GB, LARGE)).toMatchObject([
+    { name: 'copy.mp4' },
+    { name: 'VID_1.mp4' },
+  ]);
 });
 
 test('under any filter and order, the pages hold each file once and match every total', async () => {

@@ -23,7 +23,7 @@ export function SpaceGoalSheet({ onPick, onClose }: Props) {
     <Sheet title="How much do you need?" onClose={onClose}>
       <Text tone="muted">
         Unstow selects the fewest files from this list that add up to it, on internal storage. It
-        never picks a Caution or kept file, and deletes nothing yet.
+        never picks a Caution file, a kept one or a duplicate’s original, and deletes nothing yet.
       </Text>
       <Field
         autoFocus

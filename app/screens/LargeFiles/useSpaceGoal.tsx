@@ -15,14 +15,14 @@ const NOTHING_TO_PICK = 'No file in this list can be picked. Lower the size or c
 
 /** "I need N GB": selects files for the owner to review, and tracks the goal while they adjust them. */
 export function useSpaceGoal(filter: FileFilter, selection: Selection<FileEntry>) {
-  const { files } = useServices();
+  const { spaceGoal } = useServices();
   const [internal] = useVolumes();
   const [asking, setAsking] = useState(false);
   const [goalBytes, setGoalBytes] = useState<number | null>(null);
   if (goalBytes !== null && selection.tally.count === 0) setGoalBytes(null);
 
   async function pick(bytes: number) {
-    const picked = await files.pickToFree(bytes, filter);
+    const picked = await spaceGoal.selectFiles(bytes, filter);
     if (picked.length === 0) throw new Problem(NOTHING_TO_PICK);
     selection.replace(picked);
     setGoalBytes(bytes);

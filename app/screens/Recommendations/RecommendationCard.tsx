@@ -27,7 +27,13 @@ export function RecommendationCard({ card }: Props) {
   const { id, kind, safety, count, bytes } = card;
   const { title, look } = CARD_LOOKS[kind];
 
-  const clean = () => attempt(async () => deleteFiles(await recommendations.files(id)));
+  async function deleteCardFiles() {
+    const files = await recommendations.files(id);
+    // Files qualify as they age, so `files` can have more than the rendered `count`.
+    if (files.length > count) navigation.navigate('Review', { id });
+    else await deleteFiles(files);
+  }
+
   const dismiss = () =>
     attempt(async () => {
       await recommendations.dismiss(id);
@@ -63,7 +69,9 @@ export function RecommendationCard({ card }: Props) {
           label="Review"
           onPress={() => navigation.navigate('Review', { id })}
         />
-        {safety === 'safe' && <PillButton waits label="Clean now" onPress={clean} />}
+        {safety === 'safe' && (
+          <PillButton waits label="Clean now" onPress={() => attempt(deleteCardFiles)} />
+        )}
       </ButtonRow>
     </Surface>
   );
