@@ -4,6 +4,9 @@ import { copyDatabase } from './copy';
 
 type Place = 'disk' | 'memory';
 
+/** Holds the index and caches of about 100,000 files. SQLite's default is 2,000. */
+const PAGE_CACHE_KIB = 24_000;
+
 export interface Surroundings {
   connect: Device['openDatabase'];
   /** Frees a little disk space. False when it has no more to give. */
@@ -35,6 +38,7 @@ async function connectTo({ connect }: Surroundings, place: Place) {
   try {
     // Sorting must not need disk space, which is what the owner has run out of.
     await connection.query('PRAGMA temp_store = MEMORY', []);
+    await connection.query(`PRAGMA cache_size = -${PAGE_CACHE_KIB}`, []);
     await connection.query('PRAGMA busy_timeout = 10000', []);
     await connection.query('SELECT count(*) FROM sqlite_master', []);
     return connection;

@@ -194,7 +194,7 @@ test('among 10,000 pictures only the rows in view load, and the place holds afte
   const { tap, tick, row, text } = ownerOf(page);
   const files = numbered(10_000, (number) => [
     `DCIM/${number}.jpg`,
-    { size: 2 * MB - number, picture: { scene: number % 50, width: 4, height: 3 } },
+    { size: 200_000 - number, picture: { scene: number % 50, width: 4, height: 3 } },
   ]);
   await openPhone({ start: 'scanned', files });
   await tap(/^Photos, /);
