@@ -11,12 +11,16 @@ export interface OwnerKeep {
   reason: (typeof BY_OWNER)[number];
 }
 
-/** For a query that joins `files` and `folders`: in a kept folder, or itself kept for one of the reasons. */
-export const isKept = (reasons: KeepReason[] = ['file']) => sql`(
-  ${files.folderId} IN (
-    SELECT inside.id FROM keeps CROSS JOIN folders AS inside
-    WHERE keeps.reason = 'folder' AND ${isWithinFolder(sql`inside.path`, sql`keeps.path`)})
-  OR ${filePath} IN (SELECT keeps.path FROM keeps WHERE keeps.reason IN ${reasons}))`;
+/** For a query that joins `files` and `folders`: true in a kept directory, or if kept for one of `reasons`. */
+export function isKept(reasons: KeepReason[] = ['file']) {
+  const keptDirectoryIds = sql`(
+    SELECT descendant.id FROM keeps CROSS JOIN folders AS descendant
+    WHERE keeps.reason = 'folder' AND ${isWithinFolder(sql`descendant.path`, sql`keeps.path`)})`;
+  const keptPaths = sql`(SELECT keeps.path FROM keeps WHERE keeps.reason IN ${reasons})`;
+  // EXISTS is evaluated once, and avoids building every row's path when `keptPaths` is empty.
+  return sql`(
+    ${files.folderId} IN ${keptDirectoryIds} OR (EXISTS ${keptPaths} AND ${filePath} IN ${keptPaths}))`;
+}
 
 export const addKeeps = (tx: Orm, paths: string[], reason: KeepReason) =>
   tx.run(
