@@ -112,7 +112,7 @@ const useStyles = themedStyles(({ colours, space }) => ({
   alone: { paddingRight: space.md },
   lines: { flex: 1, gap: space.xxs },
   // At large font scales, the siblings wrap before these shrink below `flexBasis`.
-  name: { flexGrow: 1, flexBasis: '60%' },
+  name: { flexGrow: 1, flexBasis: '50%' },
   place: { flexGrow: 1, flexBasis: '25%' },
   tick: { alignItems: 'center' },
 }));

@@ -153,7 +153,8 @@
   }
 }
 
-/* Yoga's minimum width for text is 0. The CSS default is the width of the longest word. */
+/* Yoga's defaults for text, which react-native-web applies only to views. */
 [dir='auto'] {
+  flex-shrink: 0;
   min-width: 0;
 }

@@ -90,7 +90,7 @@ export async function visitEveryScreen(page, phone, onScreen) {
   await tap('Back');
 
   await tap('Recommendations', 'tab');
-  await checkScreen('Recommendations', 'Dismiss');
+  await checkScreen('Recommendations', /is safe to clean$/);
   await tapFirst('Review');
   await checkScreen('Review', /^Select/);
   await tap('Back');
