@@ -5,7 +5,7 @@ import { SECOND_MS } from './units';
 export const MIN_PIN_DIGITS = 4;
 export const MAX_PIN_DIGITS = 8;
 export const PIN_TRIES = 5;
-export const BLOCK_MS = 30 * SECOND_MS;
+const BLOCK_MS = 30 * SECOND_MS;
 export const RELOCK_MS = 60 * SECOND_MS;
 
 /** As the secure store holds it. */

@@ -2,7 +2,7 @@ export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
 export const RETENTION_CHOICES = [7, 14, 30, 'off'] as const;
 
 export const MIN_THRESHOLD_MB = 10;
-export const MAX_THRESHOLD_MB = 1000;
+const MAX_THRESHOLD_MB = 1000;
 
 /** Round numbers, each about one and a half times the last. */
 export const THRESHOLD_STEPS_MB = [

@@ -1,7 +1,7 @@
 import type { DeviceStorage } from '../device/storage';
 import { MB } from '../domain/units';
 
-export const RESERVE_BYTES = 4 * MB;
+const RESERVE_BYTES = 4 * MB;
 
 /** On a full phone, a scan or another app soon takes whatever comes free, so it goes a slice at a time. */
 const SLICE_BYTES = RESERVE_BYTES / 8;

@@ -3,7 +3,7 @@ import { folderOf, nameOf, relativeTo } from '../paths';
 export const BIN_FOLDER = '.unstow';
 
 /** Where a file returns to when its record is too damaged to say where it came from. */
-export const RECOVERED_FOLDER = 'Recovered by Unstow';
+const RECOVERED_FOLDER = 'Recovered by Unstow';
 
 const MAX_NAME_BYTES = 255;
 const MAX_EXTENSION_LENGTH = 32;

@@ -20,8 +20,6 @@ import { reconcileOwnBin } from './reconcile';
 import { createBinRunner } from './runner';
 import { createUndoOffers, type Deletion } from './undoOffers';
 
-export type BinService = ReturnType<typeof createBinService>;
-
 export function createBinService(context: ServiceContext) {
   const {
     database: { read },

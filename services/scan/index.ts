@@ -5,8 +5,6 @@ import { scanVolumes } from './scanVolumes';
 
 export type ScanOutcome = { status: 'done' | 'cancelled' } | { status: 'failed'; message: string };
 
-export type ScanService = ReturnType<typeof createScanService>;
-
 export function createScanService(context: ServiceContext) {
   const { database, device, events } = context;
   let running: { outcome: Promise<ScanOutcome>; control: AbortController } | null = null;

@@ -12,8 +12,6 @@ import type { AnalysedServices } from './analysed';
 import type { CheckupService } from './checkup';
 import type { Schedule } from './schedule';
 
-export type AutoCleanService = ReturnType<typeof createAutoCleanService>;
-
 interface Cleaning {
   done: FileStamp[];
   failed: Failure[];

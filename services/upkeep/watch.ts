@@ -15,8 +15,6 @@ import type { ServiceContext } from '../context';
 import type { LockService } from './lock';
 import type { Schedule } from './schedule';
 
-export type WatchService = ReturnType<typeof createWatchService>;
-
 /** A notification shows outside the app lock, so with the lock on it names nothing. */
 const DISCREET_ALERT = {
   title: 'A watched folder is over its limit',
