@@ -40,6 +40,12 @@ describe.each([
     expect(await storage.measurePhotos(files, PHOTO_SCALE)).toEqual(nulls);
   });
 
+  test('a missing file does not prevent hashing its copy', async () => {
+    const [expectedHash] = await storage.hashFiles([copy]);
+    phone.remove(first.path);
+    expect(await storage.hashFiles([first, copy])).toEqual([null, expectedHash]);
+  });
+
   test('a file that is no picture has no measures', async () => {
     expect(await storage.measurePhotos([first], PHOTO_SCALE)).toMatchObject([
       { hash: null, sharpness: null },
@@ -103,6 +109,24 @@ test('the engine hashes and compares every byte, also where it takes no sample',
     contents.map((content) => createHash('sha256').update(content).digest('base64')),
   );
   expect(await storage.compareFiles([files.map(({ path }) => path)])).toEqual([false]);
+});
+
+test('the engine returns each file’s SHA-256, for any mix of copies and sizes', async () => {
+  const phone = realPhone();
+  const contentPool = [
+    Buffer.alloc(200_000),
+    Buffer.alloc(200_000).fill(1, 199_999),
+    Buffer.alloc(70_000),
+  ];
+  const property = fc.asyncProperty(fc.array(fc.constantFrom(...contentPool)), async (contents) => {
+    const files = contents.map((content, index) => phone.write(`${index}`, { content }));
+    const expectedHashes = contents.map((content) =>
+      createHash('sha256').update(content).digest('base64'),
+    );
+    const results = await phone.device.storage.hashFiles(files);
+    expect(results.map(({ hash }) => hash)).toEqual(expectedHashes);
+  });
+  await fc.assert(property, { seed: 5, numRuns: 50 });
 });
 
 test('the engine stops in the middle of a huge file', async () => {
