@@ -43,7 +43,9 @@ CREATE TABLE file_rows (
   PRIMARY KEY (folder_id, run_id, name)
 ) WITHOUT ROWID;
 
-CREATE INDEX large_file_rows ON file_rows (size_bytes) WHERE size_bytes >= 10000000;
+-- Covers the Large files queries. run_id comes first so that a scan appends to the index.
+CREATE INDEX large_file_rows ON file_rows (run_id, size_bytes, modified_at, category, search_key)
+  WHERE size_bytes >= 10000000;
 
 CREATE VIEW files AS SELECT * FROM file_rows
   WHERE +run_id < (SELECT coalesce(min(first_run_id), 9000000000000000) FROM scans WHERE status = 'running');

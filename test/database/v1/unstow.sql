@@ -244,7 +244,8 @@ CREATE TABLE auto_clean_run (
   problem TEXT
 );
 
-CREATE INDEX large_file_rows ON file_rows (size_bytes) WHERE size_bytes >= 10000000;
+CREATE INDEX large_file_rows ON file_rows (run_id, size_bytes, modified_at, category, search_key)
+  WHERE size_bytes >= 10000000;
 
 CREATE VIEW files AS SELECT * FROM file_rows
   WHERE +run_id < (SELECT coalesce(min(first_run_id), 9000000000000000) FROM scans WHERE status = 'running');
