@@ -18,7 +18,7 @@ async function list(phone, options = {}, onBatch = () => {}) {
       modifiedAt: modifiedAts[at],
     })),
   );
-  return { end, runs, files, large: batches.flatMap((batch) => batch.large) };
+  return { end, batches, runs, files, large: batches.flatMap((batch) => batch.large) };
 }
 
 describe.each([
@@ -125,4 +125,12 @@ describe.each([
     const paths = [file.path, phone.at('a'), phone.at('none')];
     expect(await phone.device.storage.statFiles(paths)).toEqual([file, null, null]);
   });
+});
+
+test('with largeBytes set, the engine reports the end of the walk before any run', async () => {
+  const phone = realPhone();
+  phone.write('small');
+  const { batches } = await list(phone, { largeBytes: 10 * MB });
+  const runCounts = batches.filter(({ walked }) => walked).map(({ runs }) => runs.length);
+  expect(runCounts).toEqual([0, 1]);
 });
