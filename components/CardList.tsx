@@ -14,6 +14,9 @@ type Props<Item> = {
   onEndReached?(): void;
 };
 
+/** About two rows. Each offscreen row decodes a thumbnail, which delays the visible ones. */
+const DRAW_DISTANCE_DP = 200;
+
 /** The app's one long list. Only the rows on screen exist, so only their thumbnails are loaded. */
 export function CardList<Item>({
   items,
@@ -35,6 +38,7 @@ export function CardList<Item>({
       ListEmptyComponent={empty}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
+      drawDistance={DRAW_DISTANCE_DP}
       // The offset holds by itself. Following a row instead would chase it when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
