@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { requestsFor } from '../../domain/photos';
 import { MB } from '../../domain/units';
 import { cleanUp } from '../support/afterTest';

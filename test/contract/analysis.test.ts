@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createHash } from 'node:crypto';
 import { PHOTO_SCALE } from '../../domain/photos';
 import { GB } from '../../domain/units';

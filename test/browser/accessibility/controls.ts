@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 const MIN_TARGET_SIZE = 48;
 const CONTROL_SELECTOR =
