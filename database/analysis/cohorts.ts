@@ -11,7 +11,7 @@ import { isKept } from '../keeps';
 import { IS_ORIGINAL, withFindings } from './findings';
 
 /** What a file's traits depend on, beside the index. */
-export interface Yardstick {
+export interface RatingThresholds {
   now: number;
   largeBytes: number;
 }
@@ -20,7 +20,7 @@ const isOlderThan = (days: number, now: number) =>
   sql`files.modified_at BETWEEN ${EARLIEST_BELIEVABLE_DATE} AND ${now - days * DAY_MS}`;
 
 /** Ages are rounded down to those that the rules ask about, so that files fall into few cohorts. */
-const buildTraitsKey = ({ now, largeBytes }: Yardstick) => sql`json_array(
+const buildTraitsKey = ({ now, largeBytes }: RatingThresholds) => sql`json_array(
   folders.area, folders.source, folders.transient, files.kind,
   folders.disposable, files.caution, files.size_bytes >= ${largeBytes},
   CASE WHEN ${isOlderThan(UNUSED_DAYS, now)} THEN ${UNUSED_DAYS}
@@ -58,14 +58,14 @@ function parseTraitsKey(key: string): Traits {
  * Leaves out what is never recommended and, only to save work, what no rule could fit. A file that
  * joined the index outside a scan has not been checked, so it might be an original.
  */
-const isCandidate = ({ now, largeBytes }: Yardstick) => sql`
+const isCandidate = ({ now, largeBytes }: RatingThresholds) => sql`
   files.size_bytes > 0 AND +files.run_id > 0 AND files.name NOT GLOB '.trashed-*'
   AND CASE WHEN twin.position OR photo.position OR (${isOlderThan(OLD_DAYS, now)}
       AND (files.size_bytes >= ${largeBytes} OR folders.source <> 'camera'))
     THEN NOT (${IS_ORIGINAL} OR ${filePath} IN keepers OR ${isKept(['file', 'restored', 'survivor'])})
   END`;
 
-export const buildCandidatesQuery = (thresholds: Yardstick) => sql`
+export const buildCandidatesQuery = (thresholds: RatingThresholds) => sql`
   SELECT files.folder_id, files.name, files.size_bytes, files.modified_at, folders.volume,
     ${buildTraitsKey(thresholds)} AS traits
   FROM ${withFindings(sql`files`)} WHERE ${isCandidate(thresholds)}`;
@@ -84,9 +84,9 @@ export async function cohortsIn(orm: Orm, source: SQL): Promise<Cohort[]> {
 }
 
 /** One cohort of one file, or none. */
-export const cohortsAt = async (orm: Orm, yardstick: Yardstick, path: string) =>
+export const cohortsAt = async (orm: Orm, thresholds: RatingThresholds, path: string) =>
   cohortsIn(
     orm,
-    sql`(${buildCandidatesQuery(yardstick)} AND files.name = ${nameOf(path)}
+    sql`(${buildCandidatesQuery(thresholds)} AND files.name = ${nameOf(path)}
       AND files.folder_id = (SELECT id FROM folders WHERE path = ${folderOf(path)}))`,
   );

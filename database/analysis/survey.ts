@@ -3,18 +3,18 @@ import type { Cohort } from '../../domain/cards';
 import { HOUR_MS } from '../../domain/units';
 import type { Orm } from '../database';
 import { isOneOf } from '../sql';
-import { buildCandidatesQuery, cohortsIn, type Yardstick } from './cohorts';
+import { buildCandidatesQuery, cohortsIn, type RatingThresholds } from './cohorts';
 import { selectFindings } from './findings';
 import { readRevisions } from './state';
 
 /** The score, the cards and their pages share one pass over the index, until something changes. */
-export async function surveyCohorts(tx: Orm, yardstick: Yardstick): Promise<Cohort[]> {
+export async function surveyCohorts(tx: Orm, thresholds: RatingThresholds): Promise<Cohort[]> {
   const { edits, choices } = await readRevisions(tx);
   const version = [
     edits,
     choices,
-    Math.floor(yardstick.now / HOUR_MS),
-    yardstick.largeBytes,
+    Math.floor(thresholds.now / HOUR_MS),
+    thresholds.largeBytes,
   ].join();
   await tx.run(sql`CREATE TEMP TABLE IF NOT EXISTS survey (version TEXT, cohorts TEXT)`);
   const [saved] = await tx.values<[string]>(
@@ -24,7 +24,7 @@ export async function surveyCohorts(tx: Orm, yardstick: Yardstick): Promise<Coho
 
   await tx.run(sql`DROP TABLE IF EXISTS temp.surveyed`);
   await tx.run(sql`
-    CREATE TEMP TABLE surveyed AS ${buildCandidatesQuery(yardstick)}
+    CREATE TEMP TABLE surveyed AS ${buildCandidatesQuery(thresholds)}
     ORDER BY files.size_bytes DESC, files.folder_id, files.name`);
   const cohorts = await cohortsIn(tx, sql`surveyed`);
   await tx.run(sql`

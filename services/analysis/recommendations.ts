@@ -23,13 +23,17 @@ export function createRecommendationsService(context: ServiceContext, groups: Gr
   const whenKnown = <Result>(query: (tx: Orm) => Promise<Result>, needs: Step = 'photos') =>
     groups.ifFinished('duplicates', () => groups.read(needs, query));
 
-  const yardstick = () => ({
+  const getThresholds = () => ({
     now: device.clock.now(),
     largeBytes: preferences().largeThresholdMB * MB,
   });
 
   const cardsIn = async (tx: Orm) =>
-    cardsFrom(await surveyCohorts(tx, yardstick()), await listDismissals(tx), device.clock.now());
+    cardsFrom(
+      await surveyCohorts(tx, getThresholds()),
+      await listDismissals(tx),
+      device.clock.now(),
+    );
 
   const cards = () => whenKnown(cardsIn);
 
@@ -63,7 +67,7 @@ export function createRecommendationsService(context: ServiceContext, groups: Gr
       const now = device.clock.now();
       if (file.caution) return { safety: 'caution', reason: cautionReason(file, now) };
       const cohorts = await whenKnown(
-        (tx) => cohortsAt(tx, yardstick(), file.path),
+        (tx) => cohortsAt(tx, getThresholds(), file.path),
         file.kind === 'photo' ? 'photos' : 'duplicates',
       );
       const [card] = cardsFrom(cohorts ?? [], [], now);

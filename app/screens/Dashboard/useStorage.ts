@@ -17,7 +17,7 @@ export function useStorage({ root, removable }: Volume, hasUsageAccess: boolean)
     ['files', 'keeps', 'analysis'],
   );
   const countsApps = hasUsageAccess && !removable;
-  const { data: installed = null } = useLiveQuery(
+  const { data: installedApps = null } = useLiveQuery(
     async ({ apps }) => (countsApps ? apps.list() : null),
     countsApps,
     ['device'],
@@ -28,7 +28,7 @@ export function useStorage({ root, removable }: Volume, hasUsageAccess: boolean)
     storage: usage && {
       ...usage,
       score: healthScore(usage, safeBytes),
-      shares: breakDown(usage, installed),
+      shares: breakDown(usage, installedApps),
     },
   };
 }

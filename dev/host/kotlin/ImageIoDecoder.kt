@@ -35,12 +35,12 @@ class ImageIoDecoder : PictureDecoder {
         val sourceLongEdge = maxOf(getWidth(0), getHeight(0))
         val step = maxOf(1, sourceLongEdge / (minLongEdge * OVERSAMPLING))
         // A JPEG holds brightness as a channel of its own, so its colour need not be decoded.
-        val brightness = getImageTypes(0).asSequence().find {
+        val greyImageType = getImageTypes(0).asSequence().find {
             formatName == "JPEG" && it.bufferedImageType == BufferedImage.TYPE_BYTE_GRAY
         }
         val settings = defaultReadParam.apply {
             setSourceSubsampling(step, step, 0, 0)
-            destinationType = brightness
+            destinationType = greyImageType
         }
 
         // The reader fills in what is cut off or corrupt, and only warns.
@@ -48,9 +48,7 @@ class ImageIoDecoder : PictureDecoder {
         addIIOReadWarningListener { _, warning -> if ("profile" !in warning) damaged = true }
         val image = read(0, settings)
         if (damaged) return null
-        val luma = if (brightness ==
-            null
-        ) {
+        val luma = if (greyImageType == null) {
             convertToLuma(readArgb(image))
         } else {
             (image.raster.dataBuffer as DataBufferByte).data
