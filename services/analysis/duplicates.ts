@@ -4,7 +4,6 @@ import {
   pageOfDuplicates,
   tallyDuplicates,
 } from '../../database/analysis/duplicates';
-import type { Orm } from '../../database/database';
 import type { Duplicate } from '../../domain/duplicates';
 import type { FileEntry } from '../../domain/file';
 import type { ServiceContext } from '../context';
@@ -12,9 +11,7 @@ import { allPages } from './allPages';
 import type { Groups } from './groups';
 
 export function createDuplicatesService({ database, events }: ServiceContext, groups: Groups) {
-  const whenKnown = <Result>(query: (tx: Orm) => Promise<Result>) =>
-    groups.ifFinished('duplicates', () => groups.read('duplicates', query));
-  const tally = () => whenKnown(tallyDuplicates);
+  const tally = () => groups.readIfFinished('duplicates', tallyDuplicates);
   const page = (offset: number, limit: number) =>
     groups.read('duplicates', (orm) => pageOfDuplicates(orm, offset, limit));
   const copies = async () => (await allPages(page)).filter(({ role }) => role === 'copy');
@@ -28,7 +25,9 @@ export function createDuplicatesService({ database, events }: ServiceContext, gr
     suggested: async () => (await copies()).filter(({ heldBack }) => !heldBack),
     reclaimableBytes: async () => (await tally())?.bytes ?? null,
     copiesOf: ({ path }: FileEntry) =>
-      whenKnown(async (orm) => (await groupAt(orm, path)).filter((other) => other.path !== path)),
+      groups.readIfFinished('duplicates', async (orm) =>
+        (await groupAt(orm, path)).filter((other) => other.path !== path),
+      ),
     /** From now on this copy is the one that stays, on every screen and for auto-clean. */
     async keepInstead(copy: Duplicate) {
       await database.write((tx) => chooseToStay(tx, copy));

@@ -59,10 +59,14 @@ export function createGroups({ database, device }: ServiceContext) {
   return {
     read,
     status,
-    /** Null until the step has covered the last scan, and while the phone is too full to regroup. */
-    async ifFinished<Result>(step: Step, answer: () => Promise<Result>) {
-      if (!(await status(step)).finished) return null;
-      return answer().catch((error: unknown) => {
+    /** Null until `requiredStep` has covered the last scan, or if the disk is too full to regroup. */
+    async readIfFinished<Result>(
+      requiredStep: Step,
+      query: (tx: Orm) => Promise<Result>,
+      queriedStep = requiredStep,
+    ) {
+      if (!(await status(requiredStep)).finished) return null;
+      return read(queriedStep, query).catch((error: unknown) => {
         if (isDiskFull(error)) return null;
         throw error;
       });

@@ -4,12 +4,10 @@ import type { Groups } from './groups';
 
 export function createPhotosService(groups: Groups) {
   const tally = () =>
-    groups.ifFinished('photos', () =>
-      groups.read('photos', async (orm) => ({
-        similar: await tallyPhotos(orm, 'similar'),
-        blurry: await tallyPhotos(orm, 'blurry'),
-      })),
-    );
+    groups.readIfFinished('photos', async (orm) => ({
+      similar: await tallyPhotos(orm, 'similar'),
+      blurry: await tallyPhotos(orm, 'blurry'),
+    }));
   const page = (which: WhichPhotos, offset: number, limit: number) =>
     groups.read('photos', (orm) => pageOfPhotos(orm, which, offset, limit));
   const all = (which: WhichPhotos) => allPages((offset, limit) => page(which, offset, limit));

@@ -20,8 +20,10 @@ const isSafe = ({ safety }: Card) => safety === 'safe';
 export function createRecommendationsService(context: ServiceContext, groups: Groups) {
   const { database, device, events, preferences } = context;
 
-  const whenKnown = <Result>(query: (tx: Orm) => Promise<Result>, needs: Step = 'photos') =>
-    groups.ifFinished('duplicates', () => groups.read(needs, query));
+  const readIfAnalysed = <Result>(
+    query: (tx: Orm) => Promise<Result>,
+    queriedStep: Step = 'photos',
+  ) => groups.readIfFinished('duplicates', query, queriedStep);
 
   const getThresholds = () => ({
     now: device.clock.now(),
@@ -35,10 +37,10 @@ export function createRecommendationsService(context: ServiceContext, groups: Gr
       device.clock.now(),
     );
 
-  const cards = () => whenKnown(cardsIn);
+  const cards = () => readIfAnalysed(cardsIn);
 
   const filesOn = (isWanted: (card: Card) => boolean) => async (offset: number, limit: number) =>
-    (await whenKnown(async (tx) => {
+    (await readIfAnalysed(async (tx) => {
       const cohorts = (await cardsIn(tx)).filter(isWanted).flatMap((card) => card.cohorts);
       return filesOfCohorts(tx, cohorts, offset, limit);
     })) ?? [];
@@ -66,7 +68,7 @@ export function createRecommendationsService(context: ServiceContext, groups: Gr
     async ratingOf(file: FileEntry): Promise<Rating | null> {
       const now = device.clock.now();
       if (file.caution) return { safety: 'caution', reason: cautionReason(file, now) };
-      const cohorts = await whenKnown(
+      const cohorts = await readIfAnalysed(
         (tx) => cohortsAt(tx, getThresholds(), file.path),
         file.kind === 'photo' ? 'photos' : 'duplicates',
       );

@@ -8,9 +8,7 @@ export const createSpaceGoalService = ({ device, files }: CoreServices, groups: 
   /** Uses internal storage only, since apps and the camera cannot use an SD card's free space. */
   async selectFiles(goalBytes: number, filter: FileFilter) {
     const [internalVolume] = await device.storage.getVolumes();
-    const originalPaths = new Set(
-      await groups.ifFinished('duplicates', () => groups.read('duplicates', listOriginalPaths)),
-    );
+    const originalPaths = new Set(await groups.readIfFinished('duplicates', listOriginalPaths));
     const matchingFiles = await files.all({ ...filter, kept: 'hide' });
     const candidates = matchingFiles.filter(
       ({ path, volume, caution }) =>
